@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules'
+import { createInstance } from 'i18next'
+import de from './de/common'
+import en from './en/common'
+import es from './es/common'
+import fr from './fr/common'
+import it from './it/common'
+
+export const TEXTS = { en, fr, de, es, it }
+
+/**
+ * The locale to write in: the `chosen` language, else the phone's first that the app has, else
+ * English. It keeps the phone's region where that goes with the language, for dates and numbers.
+ */
+export function pickLocale(chosen, phoneLocales) {
+  const fits = ({ languageCode }) => (TEXTS[chosen] ? languageCode === chosen : TEXTS[languageCode])
+  const { languageCode, regionCode } = phoneLocales.find(fits) ?? {}
+  const language = languageCode ?? (TEXTS[chosen] ? chosen : 'en')
+  return regionCode ? `${language}-${regionCode}` : TEXTS[language].locale
+}
+
+export function createI18n(locale) {
+  const i18n = createInstance()
+  i18n.init({
+    lng: locale,
+    fallbackLng: 'en',
+    ns: ['common'],
+    resources: Object.fromEntries(
+      Object.entries(TEXTS).map(([code, common]) => [code, { common }])
+    ),
+    interpolation: { escapeValue: false },
+    initAsync: false,
+  })
+  return i18n
+}
