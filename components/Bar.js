@@ -1,0 +1,21 @@
+import { View } from 'react-native'
+
+/** With a `label` it is a progress bar. Without one it only pictures a figure that stands beside it. */
+export default function Bar({ share, label }) {
+  const percent = Math.round(share * 100)
+  const spoken = label && {
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': percent,
+  }
+  return (
+    <View className='h-3 overflow-hidden rounded-full bg-field' {...spoken}>
+      <View
+        className={`h-3 rounded-full ${label ? 'bg-go' : 'bg-sun'}`}
+        style={{ width: `${percent}%` }}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,5 @@
+import AppText from './AppText'
+
+export default function Caption(props) {
+  return <AppText size='small' tone='muted' {...props} />
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native'
+import { View } from 'react-native'
+import { useText } from '../hooks/useText'
+import AppText from './AppText'
+import Caption from './Caption'
+import IconButton from './IconButton'
+
+/** `start` takes the place of the back button. */
+export default function Header({ title, subtitle, start, actions }) {
+  const navigation = useNavigation()
+  const { t } = useText()
+  return (
+    <View className='min-h-14 flex-row items-center px-1'>
+      {start ?? (
+        <IconButton icon='chevron-back' label={t('back')} onPress={() => navigation.goBack()} />
+      )}
+      <View className='flex-1 pr-3'>
+        {title && (
+          <AppText size='title' role='heading' aria-level={1} numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+        {subtitle && <Caption numberOfLines={1}>{subtitle}</Caption>}
+      </View>
+      {actions}
+    </View>
+  )
+}

@@ -1,0 +1,40 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useApp } from '../hooks/useApp'
+import Header from './Header'
+
+const FILL = { flex: 1 }
+
+/**
+ * The frame of every screen: a header, a `pinned` part, the scrolling content and a `footer` for the
+ * main action. A screen whose content is a `list` scrolls it itself.
+ */
+export default function Screen({ pinned, footer, list, children, ...header }) {
+  const { noteTouch } = useApp().activity
+  const { top, bottom } = useSafeAreaInsets()
+  return (
+    <KeyboardAvoidingView behavior='padding' style={FILL}>
+      <View
+        className='w-full max-w-[600px] flex-1 self-center'
+        style={{ paddingTop: top, paddingBottom: bottom }}
+        onTouchStart={noteTouch}
+        onTouchMove={noteTouch}
+      >
+        <Header {...header} />
+        {pinned && <View className='gap-2 px-4 pb-2'>{pinned}</View>}
+        {list ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps='handled'
+            contentContainerClassName={`grow gap-2 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View className='gap-2 px-4 pb-3 pt-2'>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native'
+import { useCallback, useMemo, useState } from 'react'
+import { useApp } from '../../hooks/useApp'
+import { useAttempt } from '../../hooks/useAttempt'
+import { useBusy } from '../../hooks/useBusy'
+import { useRecords } from '../../hooks/useStored'
+import { useText } from '../../hooks/useText'
+import { inputsOf } from '../../solar/result'
+import { siteDefaults } from '../../store/siteRecord'
+import Button from '../Button'
+import IconButton from '../IconButton'
+import List from '../List'
+import Notice from '../Notice'
+import Screen from '../Screen'
+import ImportedSite from './ImportedSite'
+import TableProblem from './TableProblem'
+
+const identityOf = (site) => JSON.stringify([site.name, inputsOf(site)])
+
+/** What a table would add and what it refuses. A row identical to a saved site starts unticked. */
+export default function ImportPreview({ table, onBack }) {
+  const navigation = useNavigation()
+  const { sites, settings } = useApp()
+  const { t } = useText()
+  const attempt = useAttempt()
+  const records = useRecords()
+  const [ticks, setTicks] = useState({})
+  const toggle = useCallback(
+    (index, ticked) => setTicks((all) => ({ ...all, [index]: ticked })),
+    []
+  )
+
+  const rows = useMemo(() => {
+    const saved = new Set(records.map(({ site }) => identityOf(site)))
+    return table.sites
+      .map((read) => ({ ...siteDefaults(settings.getState()), ...read }))
+      .map((site, index) => ({ site, index, saved: saved.has(identityOf(site)) }))
+  }, [table, records, settings])
+  const isTicked = ({ index, saved }) => ticks[index] ?? !saved
+  const chosen = rows.filter(isTicked).map(({ site }) => site)
+  const count = chosen.length
+  const usesDefaults = table.sites.some(
+    (site) => !('peakPowerKw' in site && 'systemLossPct' in site)
+  )
+
+  const [add, adding] = useBusy(async () => {
+    if (await attempt(sites.add(chosen), t('import.added', { count }))) navigation.popTo('Sites')
+  })
+
+  return (
+    <Screen
+      list
+      title={t('import.title')}
+      subtitle={t('import.summary', { read: rows.length, refused: table.problems.length })}
+      start={<IconButton icon='chevron-back' label={t('back')} onPress={onBack} />}
+      footer={
+        <Button
+          kind='main'
+          label={t('import.add', { count })}
+          busy={adding}
+          disabled={count === 0}
+          onPress={add}
+        />
+      }
+    >
+      <List
+        data={[...table.problems, ...rows]}
+        ListHeaderComponent={usesDefaults ? <Notice text={t('import.defaults')} /> : null}
+        renderItem={({ item }) =>
+          item.site ? (
+            <ImportedSite row={item} ticked={isTicked(item)} onToggle={toggle} />
+          ) : (
+            <TableProblem problem={item} />
+          )
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { useSiteYield } from '../../hooks/useSiteYield'
+import { useText } from '../../hooks/useText'
+import { planeOf } from '../../solar/result'
+import AppText from '../AppText'
+import Bar from '../Bar'
+import Caption from '../Caption'
+import StaleBadge from '../StaleBadge'
+import Touchable from '../Touchable'
+
+/** One site of a comparison. With no `figure` it is one that is not counted. */
+function RankedSite({ record, figure, share }) {
+  const navigation = useNavigation()
+  const { t, format } = useText()
+  const { site, result, plan } = record
+  const siteYield = useSiteYield(record, Boolean(figure && plan.roof))
+
+  const percent =
+    plan.roof && siteYield && format.percent(siteYield.estimate(plan.roof).percentOfBest)
+  const roof = plan.roof && (percent ? t('compare.roof', { percent }) : t('compare.roofUnknown'))
+  const details = figure ? [format.plane(planeOf(result)), roof].filter(Boolean) : []
+  const status = t(result ? 'result.stale' : 'result.none')
+
+  return (
+    <Touchable
+      label={[site.name, figure ?? status, ...details].join(', ')}
+      onPress={() => navigation.navigate('SiteResult', { siteId: site.id })}
+      className='gap-1.5 rounded-lg bg-card px-4 py-3'
+    >
+      <View className='flex-row flex-wrap justify-between gap-x-3'>
+        <AppText size='strong' className='shrink'>
+          {site.name}
+        </AppText>
+        <AppText size='strong' tone={figure ? 'sun' : 'muted'}>
+          {figure ?? t('compare.notCounted')}
+        </AppText>
+      </View>
+      {figure && <Bar share={share} />}
+      <View className='flex-row flex-wrap justify-between gap-x-3'>
+        {details.map((detail) => (
+          <Caption key={detail} className='shrink'>
+            {detail}
+          </Caption>
+        ))}
+        {!figure && (result ? <StaleBadge /> : <Caption>{status}</Caption>)}
+      </View>
+    </Touchable>
+  )
+}
+
+export default memo(RankedSite)

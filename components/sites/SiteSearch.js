@@ -1,0 +1,46 @@
+import { TextInput, View } from 'react-native'
+import { useApp } from '../../hooks/useApp'
+import { useAttempt } from '../../hooks/useAttempt'
+import { useText } from '../../hooks/useText'
+import { SITE_ORDERS } from '../../utils/siteOrder'
+import Choice from '../Choice'
+import colors from '../colors.json'
+import Icon from '../Icon'
+import IconButton from '../IconButton'
+
+export default function SiteSearch({ query, onQuery, order }) {
+  const { settings } = useApp()
+  const { t } = useText()
+  const attempt = useAttempt()
+  return (
+    <View className='gap-2'>
+      <View className='flex-row items-center rounded-lg border border-edge bg-field pl-3'>
+        <Icon name='search' tone='muted' size={20} />
+        <TextInput
+          role='searchbox'
+          aria-label={t('sites.search')}
+          placeholder={t('sites.search')}
+          placeholderTextColor={colors.muted}
+          autoCorrect={false}
+          enterKeyHint='search'
+          keyboardAppearance='dark'
+          value={query}
+          onChangeText={onQuery}
+          className='min-h-12 min-w-0 flex-1 px-2 text-[1rem] text-ink'
+        />
+        {query !== '' && (
+          <IconButton icon='close' label={t('sites.clearSearch')} onPress={() => onQuery('')} />
+        )}
+      </View>
+      <Choice
+        label={t('sites.sort')}
+        options={Object.keys(SITE_ORDERS).map((value) => ({
+          value,
+          text: t(`sites.order.${value}`),
+        }))}
+        value={order}
+        onChange={(value) => attempt(settings.set('siteOrder', value))}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+import AppText from '../components/AppText'
+import Button from '../components/Button'
+import Caption from '../components/Caption'
+import Choice from '../components/Choice'
+import { useExportSites } from '../components/documents/useExports'
+import IconButton from '../components/IconButton'
+import List from '../components/List'
+import Notice from '../components/Notice'
+import Screen from '../components/Screen'
+import RankedSite from '../components/sites/RankedSite'
+import { useRecords } from '../hooks/useStored'
+import { useText } from '../hooks/useText'
+import { MEASURES, rankSites } from '../solar/ranking'
+
+export default function CompareScreen({ navigation, route }) {
+  const { t, format } = useText()
+  const { siteIds } = route.params
+  const records = useRecords()
+  const [measure, setMeasure] = useState('perKwp')
+
+  const chosen = useMemo(() => {
+    const ids = new Set(siteIds)
+    return records.filter(({ site }) => ids.has(site.id))
+  }, [records, siteIds])
+  const { ranked, uncounted, totalKwh, totalKwp } = useMemo(
+    () => rankSites(chosen, measure),
+    [chosen, measure]
+  )
+  const [exportSites] = useExportSites(chosen)
+  const show = measure === 'perKwp' ? format.kwhPerKwp : format.kwh
+
+  return (
+    <Screen
+      list
+      title={t('compare.title')}
+      actions={
+        <IconButton icon='share-outline' label={t('data.exportSites')} onPress={exportSites} />
+      }
+    >
+      <List
+        data={[...ranked, ...uncounted.map((record) => ({ record }))]}
+        keyExtractor={({ record }) => record.site.id}
+        ListHeaderComponent={
+          <View className='gap-2'>
+            <View accessible>
+              <AppText size='large'>{t('result.aYear', { kwh: format.kwh(totalKwh) })}</AppText>
+              <Caption>
+                {t('compare.total', { count: ranked.length, kwp: format.kwp(totalKwp) })}
+              </Caption>
+            </View>
+            {uncounted.length > 0 && (
+              <Notice
+                kind='caution'
+                text={t('compare.uncounted', { count: uncounted.length })}
+                action={
+                  <Button
+                    label={t('batch.title')}
+                    onPress={() => navigation.navigate('CalculateAll')}
+                  />
+                }
+              />
+            )}
+            <Choice
+              label={t('compare.rankBy')}
+              options={Object.keys(MEASURES).map((value) => ({
+                value,
+                text: t(`compare.${value}`),
+              }))}
+              value={measure}
+              onChange={setMeasure}
+            />
+          </View>
+        }
+        renderItem={({ item: { record, value } }) =>
+          value === undefined ? (
+            <RankedSite record={record} />
+          ) : (
+            <RankedSite
+              record={record}
+              figure={show(value)}
+              share={value && value / ranked[0].value}
+            />
+          )
+        }
+      />
+    </Screen>
+  )
+}

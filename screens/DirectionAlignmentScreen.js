@@ -1,0 +1,103 @@
+import { useState } from 'react'
+import { useStore } from 'zustand'
+import AlignmentFrame from '../components/align/AlignmentFrame'
+import CalibrateButton from '../components/align/CalibrateButton'
+import CompassCaution from '../components/align/CompassCaution'
+import CompassNotes from '../components/align/CompassNotes'
+import HoldHint from '../components/align/HoldHint'
+import InstrumentCard from '../components/align/InstrumentCard'
+import SensorProblem from '../components/align/SensorProblem'
+import ShadowControl from '../components/align/ShadowControl'
+import ShadowWait from '../components/align/ShadowWait'
+import Button from '../components/Button'
+import Choice from '../components/Choice'
+import EmptyState from '../components/EmptyState'
+import Notice from '../components/Notice'
+import CompassDial from '../components/svg/CompassDial'
+import withRecord from '../components/withRecord'
+import { DIRECTION_METHODS, useDirectionReading } from '../hooks/useDirectionReading'
+import { useText } from '../hooks/useText'
+import { MIN_FACING_TILT_DEG } from '../instruments/readings'
+
+function DirectionAlignmentScreen({ record }) {
+  const { t, format } = useText()
+  const [method, setMethod] = useState('point')
+  const direction = useDirectionReading(record, method)
+  const { reading, target, earth, sun, problem, calibrated, seenDeg, setSeenDeg } = direction
+  const tooFlat = useStore(reading, ({ obstacle }) => obstacle === 'tooFlat')
+  const card = { record, reading, targetText: format.bearing(target.azimuthDeg) }
+
+  function changeMethod(next) {
+    setMethod(next)
+    setSeenDeg(null)
+  }
+
+  const offer = (other) => (
+    <Button label={t(`align.use.${other}`)} onPress={() => changeMethod(other)} />
+  )
+
+  function renderInstrument() {
+    if (problem) {
+      return (
+        <SensorProblem problem={problem} targetText={card.targetText}>
+          {offer('shadow')}
+        </SensorProblem>
+      )
+    }
+    if (method === 'panel' && !calibrated) {
+      return (
+        <EmptyState
+          icon='speedometer-outline'
+          title={t('obstacle.uncalibrated')}
+          text={t('level.needed')}
+        >
+          <CalibrateButton />
+        </EmptyState>
+      )
+    }
+    if (sun?.wait) return <ShadowWait {...sun} />
+    if (sun) {
+      const shadow = { seenDeg, onSeen: setSeenDeg, toleranceDeg: direction.azimuthToleranceDeg }
+      return (
+        <InstrumentCard
+          {...card}
+          minDialSize={200}
+          renderDial={(dial) => <ShadowControl {...dial} {...shadow} />}
+        />
+      )
+    }
+    return (
+      <>
+        <InstrumentCard {...card} renderDial={(dial) => <CompassDial {...dial} />}>
+          <CompassNotes reading={reading} target={target} />
+        </InstrumentCard>
+        {tooFlat ? (
+          <Notice
+            text={t('caution.tooFlat', { tilt: format.degrees(MIN_FACING_TILT_DEG) })}
+            action={offer('point')}
+          />
+        ) : (
+          <CompassCaution reading={reading} earth={earth} action={offer('shadow')} />
+        )}
+      </>
+    )
+  }
+
+  return (
+    <AlignmentFrame title={t('align.directionTitle')} record={record} reading={reading}>
+      <Choice
+        label={t('align.method')}
+        options={Object.keys(DIRECTION_METHODS).map((value) => ({
+          value,
+          text: t(`method.${value}`),
+        }))}
+        value={method}
+        onChange={changeMethod}
+      />
+      {!problem && <HoldHint method={method} />}
+      {renderInstrument()}
+    </AlignmentFrame>
+  )
+}
+
+export default withRecord(DirectionAlignmentScreen)

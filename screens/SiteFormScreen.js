@@ -1,0 +1,61 @@
+import { Keyboard } from 'react-native'
+import Button from '../components/Button'
+import Choice from '../components/Choice'
+import DiscardGuard from '../components/DiscardGuard'
+import Field from '../components/Field'
+import Screen from '../components/Screen'
+import CoordinateField from '../components/sites/CoordinateField'
+import LocateButton from '../components/sites/LocateButton'
+import { useApp } from '../hooks/useApp'
+import { useAttempt } from '../hooks/useAttempt'
+import { useBusy } from '../hooks/useBusy'
+import { useSiteForm } from '../hooks/useSiteForm'
+import { useText } from '../hooks/useText'
+import { isFresh } from '../solar/result'
+import { siteDefaults } from '../store/siteRecord'
+import { MOUNTINGS } from '../utils/siteFields'
+
+export default function SiteFormScreen({ navigation, route }) {
+  const { sites, settings, results } = useApp()
+  const { t } = useText()
+  const attempt = useAttempt()
+  const editedId = route.params?.siteId
+  const form = useSiteForm(sites.get(editedId)?.site ?? siteDefaults(settings.getState()))
+  const { value: mounting, onChange: setMounting } = form.propsOf('mounting')
+
+  async function store(fields) {
+    if (editedId) await sites.edit(editedId, fields)
+    const [siteId] = editedId ? [editedId] : await sites.add([fields])
+    if (!isFresh(sites.get(siteId).result)) results.calculate(siteId)
+    Keyboard.dismiss()
+    // Back to the result that the form was opened from, or to a new one in the form's place.
+    navigation.popTo('SiteResult', { siteId })
+  }
+
+  const [save, saving] = useBusy(() => {
+    const fields = form.submit()
+    return fields && attempt(store(fields))
+  })
+
+  return (
+    <Screen
+      title={t(editedId ? 'form.editTitle' : 'sites.add')}
+      footer={<Button kind='main' label={t('form.save')} busy={saving} onPress={save} />}
+    >
+      <Field label={t('form.name')} autoFocus={!editedId} {...form.propsOf('name')} />
+      <LocateButton gps={form.gps} onPress={form.locate} />
+      <CoordinateField axis='latitude' note={t('form.pasteNote')} {...form.propsOf('latitude')} />
+      <CoordinateField axis='longitude' {...form.propsOf('longitude')} />
+      <Field label={t('form.peakPower')} inputMode='decimal' {...form.propsOf('peakPowerKw')} />
+      <Field label={t('form.losses')} inputMode='decimal' {...form.propsOf('systemLossPct')} />
+      <Choice
+        captioned
+        label={t('form.mounting')}
+        options={MOUNTINGS.map((value) => ({ value, text: t(`mounting.${value}`) }))}
+        value={mounting}
+        onChange={setMounting}
+      />
+      <DiscardGuard active={form.isChanged} />
+    </Screen>
+  )
+}

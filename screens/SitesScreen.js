@@ -1,0 +1,149 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { Text, View } from 'react-native'
+import Button from '../components/Button'
+import EmptyState from '../components/EmptyState'
+import IconButton from '../components/IconButton'
+import List from '../components/List'
+import Screen from '../components/Screen'
+import DeleteSitesDialog from '../components/sites/DeleteSitesDialog'
+import NoSites from '../components/sites/NoSites'
+import SiteRow from '../components/sites/SiteRow'
+import SiteSearch from '../components/sites/SiteSearch'
+import UnreadableNotice from '../components/sites/UnreadableNotice'
+import Wrap from '../components/Wrap'
+import { useSelection } from '../hooks/useSelection'
+import { useRecords, useSetting } from '../hooks/useStored'
+import { useText } from '../hooks/useText'
+import { searchSites, sortSites } from '../utils/siteOrder'
+
+/** About as many as fill a phone's screen. */
+const SEARCH_FROM_SITES = 7
+
+export default function SitesScreen({ navigation }) {
+  const { t } = useText()
+  const records = useRecords()
+  const order = useSetting('siteOrder')
+  const [query, setQuery] = useState('')
+  const [deleting, setDeleting] = useState(null)
+  const { selection, select, toggle, clear } = useSelection(records)
+
+  const searchable = records.length >= SEARCH_FROM_SITES || query !== ''
+  const sorted = useMemo(() => sortSites(records, order), [records, order])
+  const sought = useDeferredValue(query)
+  const shown = useMemo(() => searchSites(sorted, sought), [sorted, sought])
+  const shownIds = () => shown.map(({ site }) => site.id)
+
+  const go = (screen, params) => () => navigation.navigate(screen, params?.())
+  const open = useCallback((siteId) => navigation.navigate('SiteResult', { siteId }), [navigation])
+  const askToDelete = useCallback((siteId) => setDeleting([siteId]), [])
+
+  const browsing = {
+    start: (
+      <Text
+        role='heading'
+        aria-level={1}
+        numberOfLines={1}
+        className='shrink pl-3 font-[Baumans] text-3xl text-ink'
+      >
+        Noonmark
+      </Text>
+    ),
+    actions: (
+      <>
+        {records.length > 0 && (
+          <IconButton icon='download-outline' label={t('import.title')} onPress={go('Import')} />
+        )}
+        {records.length > 1 && (
+          <IconButton
+            icon='checkmark-circle-outline'
+            label={t('sites.select')}
+            onPress={() => select([])}
+          />
+        )}
+        <IconButton icon='settings-outline' label={t('settings.title')} onPress={go('Settings')} />
+      </>
+    ),
+    footer: records.length > 0 && (
+      <View className='flex-row items-center gap-2'>
+        <View className='flex-1'>
+          {records.length > 1 && (
+            <Wrap>
+              <Button
+                label={t('compare.title')}
+                disabled={shown.length === 0}
+                onPress={go('Compare', () => ({ siteIds: shownIds() }))}
+              />
+              <Button label={t('batch.title')} onPress={go('CalculateAll')} />
+            </Wrap>
+          )}
+        </View>
+        <IconButton
+          icon='add'
+          tone='screen'
+          className='h-14 w-14 bg-go'
+          label={t('sites.add')}
+          onPress={go('SiteForm')}
+        />
+      </View>
+    ),
+  }
+
+  const selecting = selection && {
+    title: t('sites.selected', { count: selection.size }),
+    start: <IconButton icon='close' label={t('cancel')} onPress={clear} />,
+    actions: (
+      <Button kind='quiet' label={t('sites.selectAll')} onPress={() => select(shownIds())} />
+    ),
+    footer: (
+      <Wrap>
+        <Button
+          icon='stats-chart'
+          label={t('compare.title')}
+          disabled={selection.size === 0}
+          onPress={go('Compare', () => ({ siteIds: [...selection] }))}
+        />
+        <Button
+          kind='danger'
+          icon='trash'
+          label={t('delete')}
+          disabled={selection.size === 0}
+          onPress={() => setDeleting([...selection])}
+        />
+      </Wrap>
+    ),
+  }
+
+  return (
+    <Screen list {...(selecting || browsing)}>
+      <List
+        data={shown}
+        keyExtractor={({ site }) => site.id}
+        ListHeaderComponent={
+          <View className='gap-2'>
+            <UnreadableNotice />
+            {searchable && <SiteSearch query={query} onQuery={setQuery} order={order} />}
+          </View>
+        }
+        ListEmptyComponent={
+          records.length === 0 ? (
+            <NoSites />
+          ) : (
+            <EmptyState icon='search' title={t('sites.noMatch')} text={t('sites.noMatchText')} />
+          )
+        }
+        renderItem={({ item }) => (
+          <SiteRow
+            record={item}
+            selected={selection?.has(item.site.id)}
+            onOpen={open}
+            onSelect={toggle}
+            onDelete={askToDelete}
+          />
+        )}
+      />
+      {deleting && (
+        <DeleteSitesDialog siteIds={deleting} onClose={() => setDeleting(null)} onDeleted={clear} />
+      )}
+    </Screen>
+  )
+}
