@@ -8,6 +8,8 @@ const SIZES = {
   figure: 'text-2xl font-bold',
   large: 'text-3xl font-bold',
   answer: 'text-[2.75rem] leading-[3.25rem] font-bold',
+  // No line height: on a phone, that of nested text would replace its parent's.
+  suffix: 'text-[1.75rem] font-bold',
 }
 
 const TONES = {
@@ -21,9 +23,11 @@ const TONES = {
 }
 
 const NUMERALS = ['figure', 'large', 'answer']
-const TABULAR = { fontVariant: ['tabular-nums'] }
+
+// Like the platforms' own display sizes, these scale less than body text does.
+const NUMERAL_PROPS = { style: { fontVariant: ['tabular-nums'] }, maxFontSizeMultiplier: 1.5 }
 
 export default function AppText({ size = 'body', tone = 'ink', className = '', ...props }) {
-  const style = NUMERALS.includes(size) ? TABULAR : undefined
-  return <Text className={`${SIZES[size]} ${TONES[tone]} ${className}`} style={style} {...props} />
+  const sizeProps = NUMERALS.includes(size) ? NUMERAL_PROPS : null
+  return <Text className={`${SIZES[size]} ${TONES[tone]} ${className}`} {...sizeProps} {...props} />
 }

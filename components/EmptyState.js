@@ -15,7 +15,7 @@ export default function EmptyState({ icon, picture, title, text, children }) {
           {text}
         </AppText>
       )}
-      {children}
+      <View className='w-full max-w-[296px] gap-2'>{children}</View>
     </View>
   )
 }

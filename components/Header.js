@@ -5,7 +5,7 @@ import AppText from './AppText'
 import Caption from './Caption'
 import IconButton from './IconButton'
 
-/** `start` takes the place of the back button. */
+/** `start` replaces the back button. */
 export default function Header({ title, subtitle, start, actions }) {
   const navigation = useNavigation()
   const { t } = useText()
@@ -20,7 +20,11 @@ export default function Header({ title, subtitle, start, actions }) {
             {title}
           </AppText>
         )}
-        {subtitle && <Caption numberOfLines={1}>{subtitle}</Caption>}
+        {subtitle && (
+          <Caption numberOfLines={1} className='-mt-1 mb-1'>
+            {subtitle}
+          </Caption>
+        )}
       </View>
       {actions}
     </View>

@@ -4,75 +4,74 @@ import { roundTo } from '../utils/math'
 import { formTextsOf, isCoordinate, readForm, splitPair } from '../utils/siteForm'
 import { useApp } from './useApp'
 
-const IDLE = {}
-
-/** The texts of the site form, their problems, and "Use my location". `start` is what it opens on. */
-export function useSiteForm(start) {
+/** State of the site form: field texts, validation errors and the "Use my location" request. */
+export function useSiteForm(initialSite) {
   const { services, format } = useApp()
-  const mark = format.decimalMark()
-  const [initial] = useState(() => ({
+  const decimalMark = format.decimalMark()
+  const [initialTexts] = useState(() => ({
     name: '',
     latitude: '',
     longitude: '',
-    ...formTextsOf(start, mark),
+    ...formTextsOf(initialSite, decimalMark),
   }))
-  const [texts, setTexts] = useState(initial)
-  const [checked, setChecked] = useState({})
-  const [gps, setGps] = useState(IDLE)
-  const search = useRef(null)
+  const [texts, setTexts] = useState(initialTexts)
+  const [touched, setTouched] = useState({})
+  const [gps, setGps] = useState({})
+  const gpsRequestId = useRef(0)
   const inputs = useRef({})
 
-  const update = (changes) => setTexts((current) => ({ ...current, ...changes }))
-  const { fields, problems } = readForm(splitPair(texts, mark), mark)
+  const updateTexts = (changes) => setTexts((current) => ({ ...current, ...changes }))
+  const { fields, problems } = readForm(splitPair(texts, decimalMark), decimalMark)
 
-  function change(name, text) {
-    if (!isCoordinate(name)) return update({ [name]: text })
-    // Typing ends the search, so a late fix cannot write over it.
-    search.current = null
-    setGps(IDLE)
-    const typed = { ...texts, [name]: text, locationSource: 'manual' }
-    // A pair that is typed key by key is left whole until the field is left.
-    const oneKey = Math.abs(text.length - texts[name].length) === 1
-    setTexts(oneKey ? typed : splitPair(typed, mark))
+  function changeField(name, text) {
+    if (!isCoordinate(name)) return updateTexts({ [name]: text })
+    // Invalidates a pending GPS request, so that a late fix cannot overwrite the typed text.
+    gpsRequestId.current++
+    // A failure notice stays, since removing it would move the field that is being edited.
+    setGps(({ failure }) => ({ failure }))
+    const nextTexts = { ...texts, [name]: text, locationSource: 'manual' }
+    // A pasted pair is split at once. One that is typed is split on blur.
+    const isKeystroke = Math.abs(text.length - texts[name].length) === 1
+    setTexts(isKeystroke ? nextTexts : splitPair(nextTexts, decimalMark))
   }
 
-  async function locate() {
-    const mine = (search.current = {})
+  async function requestPosition() {
+    const requestId = ++gpsRequestId.current
     setGps({ busy: true })
     try {
       const { latitude, longitude, accuracy } = await findPosition(services)
-      if (search.current !== mine) return
-      const place = { latitude: roundTo(latitude, 6), longitude: roundTo(longitude, 6) }
-      update({ ...formTextsOf(place, mark), locationSource: 'gps' })
+      if (gpsRequestId.current !== requestId) return
+      const position = { latitude: roundTo(latitude, 6), longitude: roundTo(longitude, 6) }
+      updateTexts({ ...formTextsOf(position, decimalMark), locationSource: 'gps' })
       setGps({ accuracyM: accuracy })
     } catch (failure) {
-      if (search.current === mine) setGps({ failure })
+      if (gpsRequestId.current === requestId) setGps({ failure })
     }
   }
 
   return {
     gps,
-    locate,
-    isChanged: Object.keys(texts).some((name) => texts[name] !== initial[name]),
+    requestPosition,
+    isChanged: Object.keys(texts).some((name) => texts[name] !== initialTexts[name]),
 
-    propsOf: (name) => ({
+    getFieldProps: (name) => ({
       ref: (input) => void (inputs.current[name] = input),
       value: texts[name],
-      onChange: (text) => change(name, text),
-      error: (checked.all || checked[name]) && problems[name] && format.problem(problems[name]),
+      onChange: (text) => changeField(name, text),
+      error: (touched.all || touched[name]) && problems[name] && format.problem(problems[name]),
       onBlur() {
-        setTexts((current) => splitPair(current, mark))
-        if (problems[name]?.error !== 'empty') setChecked((names) => ({ ...names, [name]: true }))
+        setTexts((current) => splitPair(current, decimalMark))
+        if (problems[name]?.error !== 'empty') setTouched((names) => ({ ...names, [name]: true }))
       },
     }),
 
-    /** The site's fields, or null after showing what is wrong with them. */
-    submit() {
-      setChecked({ all: true })
-      const [firstWrong] = Object.keys(problems)
-      // Focus scrolls the field into view, should the keyboard be hiding it.
-      inputs.current[firstWrong]?.focus()
-      return firstWrong ? null : fields
+    /** Returns the parsed fields, or null after showing the validation errors. */
+    validateFields() {
+      setTouched({ all: true })
+      const [firstInvalidName] = Object.keys(problems)
+      // Focusing scrolls the field out from behind the keyboard.
+      inputs.current[firstInvalidName]?.focus()
+      return firstInvalidName ? null : fields
     },
   }
 }

@@ -29,7 +29,7 @@ export default function CompareScreen({ navigation, route }) {
     [chosen, measure]
   )
   const [exportSites] = useExportSites(chosen)
-  const show = measure === 'perKwp' ? format.kwhPerKwp : format.kwh
+  const formatValue = measure === 'perKwp' ? format.kwhPerKwp : format.kwh
 
   return (
     <Screen
@@ -44,12 +44,14 @@ export default function CompareScreen({ navigation, route }) {
         keyExtractor={({ record }) => record.site.id}
         ListHeaderComponent={
           <View className='gap-2'>
-            <View accessible>
-              <AppText size='large'>{t('result.aYear', { kwh: format.kwh(totalKwh) })}</AppText>
-              <Caption>
-                {t('compare.total', { count: ranked.length, kwp: format.kwp(totalKwp) })}
-              </Caption>
-            </View>
+            {ranked.length > 0 && (
+              <View accessible>
+                <AppText size='large'>{t('result.aYear', { kwh: format.kwh(totalKwh) })}</AppText>
+                <Caption>
+                  {t('compare.total', { count: ranked.length, kwp: format.kwp(totalKwp) })}
+                </Caption>
+              </View>
+            )}
             {uncounted.length > 0 && (
               <Notice
                 kind='caution'
@@ -62,15 +64,17 @@ export default function CompareScreen({ navigation, route }) {
                 }
               />
             )}
-            <Choice
-              label={t('compare.rankBy')}
-              options={Object.keys(MEASURES).map((value) => ({
-                value,
-                text: t(`compare.${value}`),
-              }))}
-              value={measure}
-              onChange={setMeasure}
-            />
+            {ranked.length > 0 && (
+              <Choice
+                label={t('compare.rankBy')}
+                options={Object.keys(MEASURES).map((value) => ({
+                  value,
+                  text: t(`compare.${value}`),
+                }))}
+                value={measure}
+                onChange={setMeasure}
+              />
+            )}
           </View>
         }
         renderItem={({ item: { record, value } }) =>
@@ -79,7 +83,7 @@ export default function CompareScreen({ navigation, route }) {
           ) : (
             <RankedSite
               record={record}
-              figure={show(value)}
+              figure={formatValue(value)}
               share={value && value / ranked[0].value}
             />
           )

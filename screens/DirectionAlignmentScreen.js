@@ -32,15 +32,15 @@ function DirectionAlignmentScreen({ record }) {
     setSeenDeg(null)
   }
 
-  const offer = (other) => (
-    <Button label={t(`align.use.${other}`)} onPress={() => changeMethod(other)} />
+  const renderMethodButton = (otherMethod) => (
+    <Button label={t(`align.use.${otherMethod}`)} onPress={() => changeMethod(otherMethod)} />
   )
 
   function renderInstrument() {
     if (problem) {
       return (
         <SensorProblem problem={problem} targetText={card.targetText}>
-          {offer('shadow')}
+          {renderMethodButton('shadow')}
         </SensorProblem>
       )
     }
@@ -74,10 +74,10 @@ function DirectionAlignmentScreen({ record }) {
         {tooFlat ? (
           <Notice
             text={t('caution.tooFlat', { tilt: format.degrees(MIN_FACING_TILT_DEG) })}
-            action={offer('point')}
+            action={renderMethodButton('point')}
           />
         ) : (
-          <CompassCaution reading={reading} earth={earth} action={offer('shadow')} />
+          <CompassCaution reading={reading} earth={earth} action={renderMethodButton('shadow')} />
         )}
       </>
     )
@@ -94,8 +94,8 @@ function DirectionAlignmentScreen({ record }) {
         value={method}
         onChange={changeMethod}
       />
-      {!problem && <HoldHint method={method} />}
       {renderInstrument()}
+      {!problem && <HoldHint method={method} />}
     </AlignmentFrame>
   )
 }

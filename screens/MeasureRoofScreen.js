@@ -80,7 +80,8 @@ function MeasureRoofScreen({ navigation, record }) {
           {hasDirection && (
             <Answer
               label={t('kind.azimuth')}
-              value={format.bearing(plane.azimuthDeg)}
+              value={format.degrees(plane.azimuthDeg)}
+              suffix={format.point(plane.azimuthDeg)}
               picture={<CompassRose azimuthDeg={plane.azimuthDeg} />}
             />
           )}

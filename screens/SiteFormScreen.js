@@ -21,7 +21,7 @@ export default function SiteFormScreen({ navigation, route }) {
   const attempt = useAttempt()
   const editedId = route.params?.siteId
   const form = useSiteForm(sites.get(editedId)?.site ?? siteDefaults(settings.getState()))
-  const { value: mounting, onChange: setMounting } = form.propsOf('mounting')
+  const { value: mounting, onChange: setMounting } = form.getFieldProps('mounting')
 
   async function store(fields) {
     if (editedId) await sites.edit(editedId, fields)
@@ -33,7 +33,7 @@ export default function SiteFormScreen({ navigation, route }) {
   }
 
   const [save, saving] = useBusy(() => {
-    const fields = form.submit()
+    const fields = form.validateFields()
     return fields && attempt(store(fields))
   })
 
@@ -42,12 +42,24 @@ export default function SiteFormScreen({ navigation, route }) {
       title={t(editedId ? 'form.editTitle' : 'sites.add')}
       footer={<Button kind='main' label={t('form.save')} busy={saving} onPress={save} />}
     >
-      <Field label={t('form.name')} autoFocus={!editedId} {...form.propsOf('name')} />
-      <LocateButton gps={form.gps} onPress={form.locate} />
-      <CoordinateField axis='latitude' note={t('form.pasteNote')} {...form.propsOf('latitude')} />
-      <CoordinateField axis='longitude' {...form.propsOf('longitude')} />
-      <Field label={t('form.peakPower')} inputMode='decimal' {...form.propsOf('peakPowerKw')} />
-      <Field label={t('form.losses')} inputMode='decimal' {...form.propsOf('systemLossPct')} />
+      <Field label={t('form.name')} autoFocus={!editedId} {...form.getFieldProps('name')} />
+      <LocateButton gps={form.gps} onPress={form.requestPosition} />
+      <CoordinateField
+        axis='latitude'
+        note={t('form.pasteNote')}
+        {...form.getFieldProps('latitude')}
+      />
+      <CoordinateField axis='longitude' {...form.getFieldProps('longitude')} />
+      <Field
+        label={t('form.peakPower')}
+        inputMode='decimal'
+        {...form.getFieldProps('peakPowerKw')}
+      />
+      <Field
+        label={t('form.losses')}
+        inputMode='decimal'
+        {...form.getFieldProps('systemLossPct')}
+      />
       <Choice
         captioned
         label={t('form.mounting')}

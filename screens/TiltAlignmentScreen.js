@@ -37,13 +37,13 @@ function TiltAlignmentScreen({ record }) {
               action={<CalibrateButton />}
             />
           )}
-          <HoldHint method='level' />
           <InstrumentCard
             record={record}
             reading={reading}
             targetText={targetText}
             renderDial={(dial) => <BubbleDial {...dial} />}
           />
+          <HoldHint method='level' />
         </>
       )}
     </AlignmentFrame>

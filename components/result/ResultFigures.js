@@ -12,16 +12,18 @@ export default function ResultFigures({ result }) {
   const { tiltDeg, azimuthDeg } = planeOf(result)
   return (
     <>
-      <View className='gap-1 rounded-lg bg-card px-4 py-3'>
+      <View className='gap-2 rounded-lg bg-card px-4 py-3'>
         <Answer
           label={t('result.tilt')}
           value={format.degrees(tiltDeg)}
           detail={t('result.fromLevel')}
           picture={<PanelSide tiltDeg={tiltDeg} />}
         />
+        <View className='h-px bg-field' />
         <Answer
           label={t('result.azimuth')}
-          value={format.bearing(azimuthDeg)}
+          value={format.degrees(azimuthDeg)}
+          suffix={format.point(azimuthDeg)}
           detail={format.pointName(azimuthDeg)}
           picture={<CompassRose azimuthDeg={azimuthDeg} />}
         />

@@ -1,65 +1,66 @@
 import { memo, useRef, useState } from 'react'
-import { View } from 'react-native'
-import { Pressable } from 'react-native-gesture-handler'
+import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useText } from '../../hooks/useText'
 import Button from '../Button'
 import CheckMark from '../CheckMark'
 import SiteSummary from './SiteSummary'
 
-const dimWhenPressed = ({ pressed }) => pressed && { opacity: 0.6 }
-
-/** `selected` is undefined unless the list is being selected from. */
+/** `selected` is undefined unless the list is in selection mode. */
 function SiteRow({ record, selected, onOpen, onSelect, onDelete }) {
   const { t } = useText()
-  const { id } = record.site
-  const selecting = selected !== undefined
+  const siteId = record.site.id
+  const isSelecting = selected !== undefined
   const swipeable = useRef(null)
-  const [swiped, setSwiped] = useState(false)
+  const [isSwiped, setIsSwiped] = useState(false)
 
-  // In a browser a swipe also presses the row.
-  const unlessSwiped = (action) => () => swiped || action(id)
-  const actions = { activate: selecting ? onSelect : onOpen, delete: onDelete }
+  function handlePress() {
+    if (isSelecting) onSelect(siteId)
+    else if (!isSwiped) onOpen(siteId)
+  }
 
-  function askToDelete() {
+  function handleLongPress() {
+    if (!isSwiped) onSelect(siteId)
+  }
+
+  function handleDelete() {
     swipeable.current.close()
-    onDelete(id)
+    onDelete(siteId)
   }
 
   return (
     <Swipeable
       ref={swipeable}
-      enabled={!selecting}
+      enabled={!isSelecting}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <View className='w-36 pl-2'>
-          {swiped && (
+          {isSwiped && (
             <Button
               kind='danger'
               icon='trash'
               className='flex-1'
               label={t('delete')}
-              onPress={askToDelete}
+              onPress={handleDelete}
             />
           )}
         </View>
       )}
     >
       <Pressable
-        role={selecting ? 'checkbox' : 'button'}
+        testID='site-row'
+        role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={selected}
-        accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('delete') }]}
-        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName](id)}
-        onPress={unlessSwiped(actions.activate)}
-        onLongPress={unlessSwiped(onSelect)}
-        style={dimWhenPressed}
+        accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+        onAccessibilityAction={handleDelete}
+        onPress={handlePress}
+        onLongPress={handleLongPress}
+        className='flex-row items-center gap-3 rounded-lg bg-card px-4 py-3 active:bg-field'
       >
-        <View className='flex-row items-center gap-3 rounded-lg bg-card px-4 py-3'>
-          {selecting && <CheckMark checked={selected} />}
-          <SiteSummary record={record} />
-        </View>
+        {isSelecting && <CheckMark checked={selected} />}
+        <SiteSummary record={record} />
       </Pressable>
     </Swipeable>
   )

@@ -57,7 +57,7 @@ function CompassDial({ reading, aligned, size }) {
       <Animated.View testID='compass-card' style={[OVERLAY, turning]}>
         <Drawing width={size} viewBox={DIAL_BOX}>
           <Path d={SCALE} stroke={aligned ? colors.goDeep : colors.edge} strokeWidth={2} />
-          <CompassLetters radius={58} size={18} fill={ink} />
+          <CompassLetters radial radius={58} size={18} fill={ink} />
           {targetDeg !== undefined && (
             <Circle
               transform={`translate(${polar(targetDeg, 84)})`}

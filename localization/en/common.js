@@ -172,7 +172,7 @@ export default {
     title: 'Level calibration',
     prompt: 'Level not calibrated',
     promptHint: 'It may be 1–2° off.',
-    why: 'A camera bump or a case tips a phone by 1–2°. Calibrate once, and again with a new case.',
+    why: 'A camera bump or a case tips a phone by 1° or 2°. Calibrate once, and again with a new case.',
     needed: 'On a shallow panel, a camera bump can skew the direction by 10°.',
     calibrate: 'Calibrate',
     start: 'Start',

@@ -1,0 +1,137 @@
+import { readFileSync } from 'node:fs'
+import { createI18n } from '../../localization/i18n'
+import { buildStorageEntries } from './seedStorage'
+
+const TOUCH_MOVE_COUNT = 12
+
+function presetBrowser({ entries, controls }) {
+  window.simulatedPhone = controls
+  // The script also runs after a reload, which must keep what the app has stored since.
+  if (sessionStorage.getItem('seeded')) return
+  sessionStorage.setItem('seeded', 'true')
+  for (const [key, text] of Object.entries(entries)) localStorage.setItem(key, text)
+}
+
+/** Page object for the dev build. Its locators skip the hidden screens of the navigation stack. */
+export class AppDriver {
+  constructor(page, language = 'en') {
+    this.page = page
+    this.translate = createI18n(language).t
+  }
+
+  /** `controls` presets the simulated phone. The other options are those of `buildStorageEntries`. */
+  async launch({ controls, extraEntries, ...seed } = {}) {
+    const entries = { ...(await buildStorageEntries(seed)), ...extraEntries }
+    await this.page.addInitScript(presetBrowser, {
+      entries,
+      controls: { latencyMs: 0, ...controls },
+    })
+    await this.page.goto('/')
+    await this.page.getByRole('heading', { name: 'Noonmark' }).waitFor()
+  }
+
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true })
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true })
+  }
+
+  getByTestId(testId) {
+    return this.page.getByTestId(testId).filter({ visible: true })
+  }
+
+  getSiteRow(name) {
+    return this.getByTestId('site-row').filter({ has: this.page.getByText(name, { exact: true }) })
+  }
+
+  tapControl(name, role) {
+    return this.getControl(name, role).tap()
+  }
+
+  tapDialogButton(name) {
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap()
+  }
+
+  fillField(label, text) {
+    return this.getControl(label, 'textbox').or(this.getControl(label, 'searchbox')).fill(text)
+  }
+
+  openSite(name) {
+    return this.getSiteRow(name).tap()
+  }
+
+  async addSite({ name, latitude, longitude }) {
+    await this.tapControl(this.translate('sites.add'))
+    await this.fillField(this.translate('form.name'), name)
+    await this.fillField(this.translate('form.latitude'), String(latitude))
+    await this.fillField(this.translate('form.longitude'), String(longitude))
+    await this.tapControl(this.translate('form.save'))
+  }
+
+  setPhone(controls) {
+    return this.page.evaluate((changes) => window.simulatedPhone.setState(changes), controls)
+  }
+
+  getPhoneOutput(name) {
+    return this.page.evaluate((key) => window.simulatedPhone.output.getState()[key], name)
+  }
+
+  /** Returns the parsed records whose key starts with `noonmark:<type>`. */
+  readRecords(type = '') {
+    return this.page.evaluate(
+      (prefix) =>
+        Object.keys(localStorage)
+          .filter((key) => key.startsWith(prefix))
+          .sort()
+          .map((key) => JSON.parse(localStorage.getItem(key))),
+      `noonmark:${type}`
+    )
+  }
+
+  async readLogs() {
+    return (await this.readRecords('logs')).flatMap(({ logs }) => logs)
+  }
+
+  async dispatchTouch(type, point) {
+    this.cdpSession ??= await this.page.context().newCDPSession(this.page)
+    await this.cdpSession.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: point ? [point] : [],
+    })
+  }
+
+  async getCenter(locator) {
+    const { x, y, width, height } = await locator.boundingBox()
+    return { x: x + width / 2, y: y + height / 2 }
+  }
+
+  /** Drags one finger from `start` by `offset`, with real touch events. */
+  async dragFinger(start, offset) {
+    await this.dispatchTouch('touchStart', start)
+    for (let step = 1; step <= TOUCH_MOVE_COUNT; step++) {
+      const fraction = step / TOUCH_MOVE_COUNT
+      await this.dispatchTouch('touchMove', {
+        x: start.x + offset.x * fraction,
+        y: start.y + offset.y * fraction,
+      })
+    }
+    await this.dispatchTouch('touchEnd')
+  }
+
+  async uploadFile(buttonName, contents) {
+    const chooser = this.page.waitForEvent('filechooser')
+    await this.tapControl(buttonName)
+    await (
+      await chooser
+    ).setFiles({ name: 'upload', mimeType: 'text/plain', buffer: Buffer.from(contents) })
+  }
+
+  /** Returns the text of the file that the button downloads. */
+  async downloadFile(buttonName) {
+    const download = this.page.waitForEvent('download')
+    await this.tapControl(buttonName)
+    return readFileSync(await (await download).path(), 'utf8')
+  }
+}
