@@ -26,33 +26,33 @@ export function createLogs({ services, vault, queue, sites }) {
     if (siteId && !records.has(siteId)) close()
   })
 
-  /** For callers that already hold the queue. */
-  async function read(siteId) {
-    const open = store.getState()
-    if (open.siteId === siteId && open.logs) return open.logs
+  /** Bypasses the cache, which a failed write can leave out of date. The caller holds the queue. */
+  async function readLogs(siteId) {
     return (await vault.read(logsKey(siteId), LogsRecord))?.logs ?? []
   }
 
-  const withLogs = (siteId, task) =>
+  const updateLogs = (siteId, task) =>
     queue.inTurn(siteId, async () => {
       sites.existing(siteId)
-      store.setState({ siteId, logs: await task(await read(siteId)), failed: false })
+      const cache = store.getState()
+      const logs = cache.siteId === siteId && cache.logs ? cache.logs : await readLogs(siteId)
+      store.setState({ siteId, logs: await task(logs), failed: false })
     })
 
   const write = (siteId, logs) => vault.write([[logsKey(siteId), { logs }]])
 
   return {
     ...store,
-    read,
+    read: readLogs,
     close,
 
     open: (siteId) =>
-      withLogs(siteId, (logs) => logs).catch(() =>
+      updateLogs(siteId, (logs) => logs).catch(() =>
         store.setState({ siteId, logs: null, failed: true })
       ),
 
     add: (siteId, measurements, { row, calibrated }) =>
-      withLogs(siteId, async (before) => {
+      updateLogs(siteId, async (before) => {
         const logs = [...before]
         for (const { within, ...measurement } of measurements) {
           logs.push({
@@ -74,7 +74,7 @@ export function createLogs({ services, vault, queue, sites }) {
       }),
 
     remove: (siteId, logId) =>
-      withLogs(siteId, async (before) => {
+      updateLogs(siteId, async (before) => {
         const logs = before.filter(({ id }) => id !== logId)
         await write(siteId, logs)
         // The log is gone either way, and a count left too high is put right by the next log.

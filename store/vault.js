@@ -12,6 +12,8 @@ const failWith = (reason) => () => Promise.reject(new Failure(reason))
 export function createVault(storage) {
   const store = createStore(() => ({ unreadable: new Map() }))
   let known = new Set()
+  // While this is false, any key may hold a record that was never read.
+  let areKeysLoaded = false
 
   function note(key, why) {
     if (store.getState().unreadable.get(key) === why) return
@@ -55,7 +57,10 @@ export function createVault(storage) {
     keys: () => [...known],
 
     async refreshKeys() {
-      known = new Set((await storage.keys()).filter((key) => key.startsWith(KEY_PREFIX)))
+      areKeysLoaded = false
+      const storedKeys = await storage.keys().catch(failWith('unreadable'))
+      known = new Set(storedKeys.filter((key) => key.startsWith(KEY_PREFIX)))
+      areKeysLoaded = true
       for (const key of store.getState().unreadable.keys()) if (!known.has(key)) note(key)
     },
 
@@ -70,7 +75,9 @@ export function createVault(storage) {
     /** Takes `[key, record]` pairs, and never writes over what could not be read. */
     async write(entries) {
       if (entries.length === 0) return
-      if (entries.some(([key]) => isUnreadable(key))) throw new Failure('unreadable')
+      if (!areKeysLoaded || entries.some(([key]) => isUnreadable(key))) {
+        throw new Failure('unreadable')
+      }
       // Known before the write, since one that fails may still have stored some of them.
       for (const [key] of entries) known.add(key)
       const toText = ([key, record]) => [

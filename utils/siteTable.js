@@ -2,6 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js'
 import { detect } from 'chardet'
 import Papa from 'papaparse'
 import { BYTES_PER_MB, MAX_SITES, MAX_TABLE_MB } from './limits.js'
+import { sum } from './math.js'
 import { readSiteRow } from './siteRow.js'
 import { readHeadings } from './tableHeadings.js'
 
@@ -37,13 +38,19 @@ function decimalMarkOf(rows, { columns: { latitude, longitude }, delimiter }) {
   return marks.size === 1 ? [...marks][0] : undefined
 }
 
+/** A site may be named "Total", so the row must also sum the latitudes of `previousSites`. */
+const isTotalRow = (site, previousSites) =>
+  TOTAL.test(site.name) &&
+  previousSites.length > 1 &&
+  Math.abs(site.latitude - sum(previousSites.map(({ latitude }) => latitude))) < 0.01
+
 /**
  * Sites from CSV or from rows pasted out of a spreadsheet. Each problem has an `error`, and the
  * `row` that a spreadsheet would show, unless it is about the whole table.
  */
-export function parseSiteText(written) {
-  if (written.length > MAX_TABLE_MB * BYTES_PER_MB) return tooLarge()
-  const text = written.replace(/\r\n?/g, '\n')
+export function parseSiteText(rawText) {
+  if (rawText.length > MAX_TABLE_MB * BYTES_PER_MB) return tooLarge()
+  const text = rawText.replace(/\r\n?/g, '\n')
   const header = findHeader(text)
   if (!header?.columns.name) return refused('noHeadings')
   const repeated = Object.values(header.columns).find((column) => column.repeated)
@@ -59,15 +66,14 @@ export function parseSiteText(written) {
   if (rows.length === 0) return refused('noRows')
   if (rows.length > MAX_SITES) return refused('tooManySites', { max: MAX_SITES })
 
-  const mark = decimalMarkOf(rows, header)
+  const decimalMark = decimalMarkOf(rows, header)
   const table = { sites: [], problems: [] }
   for (const { cells, row } of rows) {
-    const { site, problem } = readSiteRow(cells, header.columns, mark)
-    const refuse = (details) => table.problems.push({ row, ...details })
-    if (cells.slice(header.cells.length).some(isFilled)) refuse({ error: 'extraCells' })
-    else if (problem) refuse(problem)
-    else if (row === rows[rows.length - 1].row && TOTAL.test(site.name))
-      refuse({ error: 'totalRow' })
+    const { site, problem } = readSiteRow(cells, header.columns, decimalMark)
+    const addProblem = (details) => table.problems.push({ row, ...details })
+    if (cells.slice(header.cells.length).some(isFilled)) addProblem({ error: 'extraCells' })
+    else if (problem) addProblem(problem)
+    else if (isTotalRow(site, table.sites)) addProblem({ error: 'totalRow' })
     else table.sites.push(site)
   }
   return table
