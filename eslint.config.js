@@ -8,7 +8,17 @@ const folders = (names) => names.map((name) => `./${name}`)
 const forbid = (target, from) => ({ target: folders(target), from: folders(from) })
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', 'coverage/'] },
+  {
+    ignores: [
+      '**/dist/',
+      'dist-native/',
+      '**/.expo/',
+      'android/',
+      'ios/',
+      'test-results/',
+      'coverage/',
+    ],
+  },
   expo,
   {
     rules: {

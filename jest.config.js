@@ -12,6 +12,11 @@ const createNativeProject = (platform) => ({
   transformIgnorePatterns: expoPatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`)
   ),
+  // Metro resolves this entry to its source. In the CommonJS build, Babel cannot find the worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.js'],
 })

@@ -7,6 +7,8 @@ module.exports = {
   content: { relative: true, files: ['./App.js', './{components,screens}/**/*.js'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Preflight applies only in a browser, where it overrides props such as placeholderTextColor.
+  corePlugins: { preflight: false },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     // A phone's large-text setting grows the type alone. In pixels, a browser's does the same.

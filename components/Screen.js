@@ -26,6 +26,7 @@ export default function Screen({ pinned, footer, list, children, ...header }) {
           children
         ) : (
           <ScrollView
+            testID='screen-content'
             tabIndex={0}
             keyboardShouldPersistTaps='handled'
             contentContainerClassName={`grow gap-2 px-4 ${footer ? 'pb-1' : 'pb-4'}`}

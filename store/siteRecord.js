@@ -10,13 +10,14 @@ export const siteDefaults = (settings) => ({
   locationSource: 'manual',
 })
 
-export function newRecord(fields, settings, { clock, newId }) {
+/** The records share one timestamp, so that the sites of one import sort by name. */
+export function createRecords(fieldsList, settings, { clock, newId }) {
   const now = timestamp(clock)
-  return {
+  return fieldsList.map((fields) => ({
     site: { ...siteDefaults(settings), ...fields, id: newId(), createdAt: now, updatedAt: now },
     result: null,
     plan: { roof: null, target: null, updatedAt: now },
-  }
+  }))
 }
 
 /** A result is fresh exactly while its site has the inputs that it was computed from. */

@@ -3,7 +3,7 @@ import { Failure } from '../utils/failure'
 import { MAX_SITES } from '../utils/limits'
 import { sum } from '../utils/math'
 import { climateKey, isSiteKey, ownerOf, siteKey, SiteRecord } from './format'
-import { newRecord, newTarget, withPlan, withStatus } from './siteRecord'
+import { createRecords, newTarget, withPlan, withStatus } from './siteRecord'
 import { readClimate } from './storedClimate'
 import { timestampAfter } from './time'
 
@@ -117,7 +117,7 @@ export function createSites({ services, vault, queue, settings }) {
     add: (fieldsList) =>
       inBulk(async () => {
         checkRoom(fieldsList.length)
-        const records = fieldsList.map((fields) => newRecord(fields, settings.getState(), services))
+        const records = createRecords(fieldsList, settings.getState(), services)
         await put(records)
         return records.map(({ site }) => site.id)
       }),
@@ -127,7 +127,11 @@ export function createSites({ services, vault, queue, settings }) {
       inBulk(async () => {
         checkRoom(1)
         const original = existing(siteId)
-        const { site, plan } = newRecord({ ...original.site, name }, settings.getState(), services)
+        const [{ site, plan }] = createRecords(
+          [{ ...original.site, name }],
+          settings.getState(),
+          services
+        )
         const result = original.result && {
           ...original.result,
           id: services.newId(),

@@ -17,6 +17,7 @@ export default function InstrumentCard({
   const aligned = useStore(reading, ({ loggable }) => loggable.length > 0)
   return (
     <View
+      testID='instrument'
       className={`grow gap-1 rounded-lg border-2 bg-card p-1.5 ${aligned ? 'border-go' : 'border-card'}`}
     >
       <Instruction reading={reading} aligned={aligned} />

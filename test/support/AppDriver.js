@@ -117,6 +117,8 @@ export class AppDriver {
         y: start.y + offset.y * fraction,
       })
     }
+    // A finger that lifts while moving starts a fling, during which Chromium drops the next tap.
+    await this.page.waitForTimeout(150)
     await this.dispatchTouch('touchEnd')
   }
 

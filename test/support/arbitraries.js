@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 /** Uniform in [min, max] to four decimals. `fc.double` would cluster around zero. */
 export const generateDecimal = (min, max) =>

@@ -1,0 +1,23 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+)
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+)
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+)
+
+// This library takes a global Buffer to mean Node, and would then use Expo's UTF-8-only TextDecoder.
+// Phones have no Buffer, so it is loaded without one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer
+  globalThis.Buffer = undefined
+  const library = jest.requireActual('@exodus/bytes/encoding.js')
+  globalThis.Buffer = nodeBuffer
+  return library
+})
+
+require('react-native-reanimated').setUpTests()

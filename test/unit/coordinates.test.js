@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import en from '../../localization/en/common'
 import { parseCoordinate, parseCoordinatePair, withHemisphere } from '../../utils/coordinates'
 import { formTextsOf, readForm } from '../../utils/siteForm'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { isFresh } from '../../solar/result'
 import { readBackup } from '../../store/backupFile'
 import { createStores } from '../../store/createStores'

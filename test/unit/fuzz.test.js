@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import en from '../../localization/en/common'
 import { CARDINALS } from '../../solar/angles'
 import { readPvcalc } from '../../solar/pvgisReply'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { fieldIn, gravityIn } from '../../dev/standIns/pose'
 import { earthFieldAt, isDisturbed } from '../../instruments/magnetism'
 import { orientationOf } from '../../instruments/orientation'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { gravityIn, shadowIn } from '../../dev/standIns/pose'
 import { bearingFromShadow, shadowOnScreen, shadowWait } from '../../instruments/shadow'
 import { headingDelta } from '../../solar/angles'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { makeTypicalYear } from '../../dev/standIns/typicalYear'
 import { wrapDeg } from '../../solar/angles'
 import { condenseClimate } from '../../solar/climate'

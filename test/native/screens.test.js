@@ -1,0 +1,106 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import App from '../../App'
+import * as InstrumentCardModule from '../../components/align/InstrumentCard'
+import * as ResultFiguresModule from '../../components/result/ResultFigures'
+import * as ScreenModule from '../../components/Screen'
+import { isSiteKey, ownerOf } from '../../store/format'
+import { PARIS } from '../support/fixtures'
+import { createMemoryStorage } from '../support/memoryStorage'
+import { buildStorageEntries } from '../support/seedStorage'
+import { createTestServices } from '../support/testServices'
+
+let entries
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs))
+
+async function renderScreen(name, storage = createMemoryStorage(entries)) {
+  const { phone, services } = createTestServices({
+    storage,
+    controls: { tiltDeg: 12, headingDeg: 250 },
+  })
+  const siteId = ownerOf(Object.keys(entries).find(isSiteKey))
+  render(
+    <App
+      services={services}
+      initialState={{ routes: [{ name, params: { siteId, siteIds: [siteId] } }] }}
+    />
+  )
+  await advanceTime(0)
+  await advanceTime(0)
+  await advanceTime(1000)
+  return phone
+}
+
+beforeAll(async () => {
+  entries = await buildStorageEntries({
+    sites: [PARIS],
+    withClimates: true,
+    rowCount: 1,
+    calibrated: true,
+  })
+  jest.useFakeTimers()
+})
+
+afterEach(() => jest.restoreAllMocks())
+
+test.each([
+  ['Sites', '48.8500° N, 2.3500° E'],
+  ['SiteForm', 'Use my location'],
+  ['SiteResult', '180° S'],
+  ['TiltAlignment', '12.0°'],
+  ['DirectionAlignment', 'Turn left 70°'],
+  ['LevelCalibration', 'Step 2 of 2'],
+  ['History', '1 of 1 row aligned'],
+  ['MyRoof', '100% of the best'],
+  ['MeasureRoof', '250° WSW'],
+  ['Compare', 'kWh per kWp'],
+  ['CalculateAll', 'Every site is ready for a day with no signal'],
+  ['Import', 'Choose a CSV file'],
+  ['Settings', 'About the data'],
+  ['Restore', 'Choose a backup file'],
+])('%s renders "%s" without a React error', async (name, expectedText) => {
+  const consoleError = jest.spyOn(console, 'error')
+  await renderScreen(name)
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  expect(consoleError).not.toHaveBeenCalled()
+})
+
+test('the empty state is not shown while storage is loading', async () => {
+  await renderScreen('Sites', { ...createMemoryStorage(), keys: () => new Promise(() => {}) })
+  expect(screen.queryByText('No sites yet')).toBeNull()
+})
+
+test('a screen reader can delete a site without swiping', async () => {
+  await renderScreen('Sites')
+  fireEvent(screen.getByTestId('site-row'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  })
+  expect(screen.getByText('Delete “Paris workshop”?')).toBeOnTheScreen()
+})
+
+test('a sensor sample re-renders neither the screen nor the instrument card', async () => {
+  const renderSpies = [
+    jest.spyOn(ScreenModule, 'default'),
+    jest.spyOn(InstrumentCardModule, 'default'),
+  ]
+  const phone = await renderScreen('TiltAlignment')
+  const getRenderCounts = () => renderSpies.map((spy) => spy.mock.calls.length)
+  const countsBefore = getRenderCounts()
+  phone.setState({ tiltDeg: 20 })
+  await advanceTime(1000)
+  expect(screen.getByText('20.0°')).toBeOnTheScreen()
+  expect(countsBefore).not.toContain(0)
+  expect(getRenderCounts()).toEqual(countsBefore)
+})
+
+test('a render error shows the recovery screen, which reopens the app with its data', async () => {
+  jest.spyOn(console, 'error').mockImplementation()
+  const renderFigures = jest.spyOn(ResultFiguresModule, 'default').mockImplementation(() => {
+    throw new Error('Render failed')
+  })
+  await renderScreen('SiteResult')
+  renderFigures.mockRestore()
+  fireEvent.press(screen.getByText('Back to my sites'))
+  await advanceTime(100)
+  expect(screen.getByText(PARIS.name)).toBeOnTheScreen()
+})
