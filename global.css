@@ -7,3 +7,12 @@ html,
 body {
   overscroll-behavior: none;
 }
+
+/*
+ * A covered screen keeps its layout, as it does on a phone. Under React Navigation's display: none,
+ * FlashList would measure every row as 0 px and mount all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons'
 import { Baumans_400Regular } from '@expo-google-fonts/baumans'
 import { useFonts } from 'expo-font'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
-import { I18nextProvider } from 'react-i18next'
+import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { NoonmarkContext } from '../hooks/useApp'
 import { createFormat } from '../localization/format'
@@ -23,9 +23,10 @@ export default function AppProvider({ services, children }) {
     pickLocale(language, system.locales())
   )
   const i18n = useMemo(() => createI18n(locale), [locale])
+  const { t } = useTranslation('common', { i18n })
   const app = useMemo(
-    () => ({ ...stores, format: createFormat(i18n.t, locale) }),
-    [stores, i18n, locale]
+    () => ({ ...stores, t, format: createFormat(t, locale) }),
+    [stores, t, locale]
   )
 
   useEffect(() => void stores.upkeep.open(), [stores])
@@ -33,9 +34,5 @@ export default function AppProvider({ services, children }) {
     if (ready) system.hideSplash()
   }, [ready, system])
 
-  return (
-    <NoonmarkContext value={app}>
-      <I18nextProvider i18n={i18n}>{ready && children}</I18nextProvider>
-    </NoonmarkContext>
-  )
+  return <NoonmarkContext value={app}>{ready && children}</NoonmarkContext>
 }

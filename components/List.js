@@ -1,15 +1,22 @@
-import { FlatList } from 'react-native'
+import { FlashList } from '@shopify/flash-list'
+import { View } from 'react-native'
 
-/** The long lists of the app, which draw little more than what is in view. */
-export default function List(props) {
+const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: 16 }
+
+// Sorting and searching reorder the data, and the scroll position must not follow a moved row.
+const FIXED_SCROLL_POSITION = { disabled: true }
+
+/** A virtualized list. Rows are recycled, so a row must reset its state when its item changes. */
+export default function List({ header, renderItem, ...props }) {
   return (
-    <FlatList
+    <FlashList
       tabIndex={0}
-      contentContainerClassName='grow gap-2 px-4 pb-2'
+      contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps='handled'
-      initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      drawDistance={120}
+      ListHeaderComponent={header ? <View className='gap-2 pb-2'>{header}</View> : null}
+      renderItem={(info) => <View className='pb-2'>{renderItem(info)}</View>}
       {...props}
     />
   )

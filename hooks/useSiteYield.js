@@ -6,16 +6,19 @@ import { climateKey } from '../store/format'
 import { useApp } from './useApp'
 
 /** The site's yield model, or null until both a result and its climate are on the phone. */
-export function useSiteYield({ site, result }, wanted = true) {
+export function useSiteYield({ site, result }, isEnabled = true) {
   const { climates } = useApp()
-  const stored = useStore(climates, () => wanted && climates.has(site))
-  const [loaded, setLoaded] = useState(null)
+  const isStored = useStore(climates, () => isEnabled && climates.has(site))
+  const [loaded, setLoaded] = useState(() => ({
+    key: climateKey(site),
+    climate: climates.getCached(site),
+  }))
   const climate = loaded?.key === climateKey(site) ? loaded.climate : null
 
   useEffect(() => {
-    if (!stored || climate) return
-    climates.read(site).then((read) => setLoaded({ key: climateKey(site), climate: read }))
-  }, [climates, site, stored, climate])
+    if (!isStored || climate) return
+    climates.read(site).then((climate) => setLoaded({ key: climateKey(site), climate }))
+  }, [climates, site, isStored, climate])
 
   return useMemo(() => siteYieldOf({ site, result }, climate), [site, result, climate])
 }

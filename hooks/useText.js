@@ -1,4 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { useApp } from './useApp'
 
-export const useText = () => ({ t: useTranslation().t, format: useApp().format })
+/** Reads `t` from the app's context, since useTranslation adds a subscription to every caller. */
+export function useText() {
+  const { t, format } = useApp()
+  return { t, format }
+}

@@ -1,5 +1,4 @@
 import { useEffect } from 'react'
-import { View } from 'react-native'
 import { useStore } from 'zustand'
 import Bar from '../components/Bar'
 import Button from '../components/Button'
@@ -69,8 +68,8 @@ export default function CalculateAllScreen({ navigation }) {
       <List
         data={failed}
         keyExtractor={({ site }) => site.id}
-        ListHeaderComponent={
-          <View className='gap-2'>
+        header={
+          <>
             {Object.entries(ready).map(([name, count]) => (
               <Card key={name}>
                 <FactRow
@@ -92,7 +91,7 @@ export default function CalculateAllScreen({ navigation }) {
               />
             )}
             {!running && steps.length === 0 && <Notice kind='done' text={t('batch.ready')} />}
-          </View>
+          </>
         }
         renderItem={({ item: { site } }) => (
           <Notice kind='error' text={site.name} hint={format.failure(failures[site.id])} />

@@ -42,8 +42,8 @@ export default function CompareScreen({ navigation, route }) {
       <List
         data={[...ranked, ...uncounted.map((record) => ({ record }))]}
         keyExtractor={({ record }) => record.site.id}
-        ListHeaderComponent={
-          <View className='gap-2'>
+        header={
+          <>
             {ranked.length > 0 && (
               <View accessible>
                 <AppText size='large'>{t('result.aYear', { kwh: format.kwh(totalKwh) })}</AppText>
@@ -75,7 +75,7 @@ export default function CompareScreen({ navigation, route }) {
                 onChange={setMeasure}
               />
             )}
-          </View>
+          </>
         }
         renderItem={({ item: { record, value } }) =>
           value === undefined ? (

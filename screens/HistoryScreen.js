@@ -64,8 +64,9 @@ function HistoryScreen({ record }) {
       <List
         data={items}
         keyExtractor={(item) => item.id ?? String(item.row)}
+        getItemType={(item) => (item.id ? 'log' : 'row')}
         renderItem={renderItem}
-        ListHeaderComponent={
+        header={
           any ? (
             <Notice
               kind={rows.every(({ done }) => done) ? 'done' : 'info'}

@@ -1,5 +1,7 @@
-import { useCallback, useDeferredValue, useMemo } from 'react'
+import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { createStore } from 'zustand/vanilla'
 import Button from '../components/Button'
+import Deferred from '../components/Deferred'
 import SliderField from '../components/SliderField'
 import ClimateStatus from '../components/roof/ClimateStatus'
 import RoofAnswer from '../components/roof/RoofAnswer'
@@ -26,10 +28,11 @@ function MyRoofScreen({ record }) {
   const siteYield = useSiteYield(record)
   useClimateFetch(record)
 
-  const save = useCallback((plane) => sites.setRoof(site.id, plane), [sites, site.id])
-  const [draft, change] = useDraft(record.plan.roof, save)
+  const saveRoof = useCallback((plane) => sites.setRoof(site.id, plane), [sites, site.id])
+  const [draft, changeRoof] = useDraft(record.plan.roof, saveRoof)
   const roof = useMemo(() => draft ?? roofOf(record), [draft, record])
-  const settledRoof = useDeferredValue(roof)
+  const deferredRoof = useDeferredValue(roof)
+  const [dragStore] = useState(() => createStore(() => ({ plane: null })))
   const target = targetOf(record)
   const isTarget = target !== null && samePlane(target, roof)
 
@@ -39,7 +42,7 @@ function MyRoofScreen({ record }) {
       subtitle={site.name}
       pinned={
         siteYield ? (
-          <RoofAnswer siteYield={siteYield} roof={roof} />
+          <RoofAnswer siteYield={siteYield} roof={roof} dragStore={dragStore} />
         ) : (
           <ClimateStatus record={record} />
         )
@@ -54,7 +57,9 @@ function MyRoofScreen({ record }) {
       }
     >
       {siteYield && !isFresh(result) && <StaleBadge />}
-      {siteYield && <YieldChart siteYield={siteYield} roof={roof} onChange={change} />}
+      {siteYield && (
+        <YieldChart siteYield={siteYield} roof={roof} dragStore={dragStore} onChange={changeRoof} />
+      )}
       <SliderField
         label={t('roof.tilt')}
         note={t('roof.pitchNote')}
@@ -62,7 +67,7 @@ function MyRoofScreen({ record }) {
         limits={{ min: 0, max: 90 }}
         value={roof.tiltDeg}
         parse={parseTilt}
-        onChange={(tiltDeg) => change({ ...roof, tiltDeg })}
+        onChange={(tiltDeg) => changeRoof({ ...roof, tiltDeg })}
       />
       <SliderField
         label={t('roof.direction')}
@@ -71,9 +76,16 @@ function MyRoofScreen({ record }) {
         limits={{ min: 0, max: 359 }}
         value={roof.azimuthDeg}
         parse={(text) => parseBearing(text, format.points())}
-        onChange={(azimuthDeg) => change({ ...roof, azimuthDeg })}
+        onChange={(azimuthDeg) => changeRoof({ ...roof, azimuthDeg })}
       />
-      <RoofDetails record={record} siteYield={siteYield} roof={settledRoof} onChange={change} />
+      <Deferred>
+        <RoofDetails
+          record={record}
+          siteYield={siteYield}
+          roof={deferredRoof}
+          onChange={changeRoof}
+        />
+      </Deferred>
     </Screen>
   )
 }

@@ -2,6 +2,7 @@ import AppText from '../components/AppText'
 import Caption from '../components/Caption'
 import Card from '../components/Card'
 import Choice from '../components/Choice'
+import Deferred from '../components/Deferred'
 import Screen from '../components/Screen'
 import DataActions from '../components/settings/DataActions'
 import LevelSetting from '../components/settings/LevelSetting'
@@ -51,22 +52,24 @@ export default function SettingsScreen() {
           parse={SITE_FIELDS.systemLossPct}
         />
       </Card>
-      <DataActions />
-      <Card title={t('about.title')}>
-        <AppText tone='muted'>{t('about.source')}</AppText>
-        <AppText tone='muted'>{t('about.privacy')}</AppText>
-        <Caption>{t('about.credit')}</Caption>
-      </Card>
-      <LevelSetting />
-      <Card title={t('settings.language')}>
-        <Choice
-          label={t('settings.language')}
-          options={[{ value: null, text: t('settings.followPhone') }, ...languages]}
-          value={language}
-          onChange={(value) => attempt(settings.set('language', value))}
-        />
-      </Card>
-      <Caption className='text-center'>Noonmark {services.system.appVersion}</Caption>
+      <Deferred>
+        <DataActions />
+        <Card title={t('about.title')}>
+          <AppText tone='muted'>{t('about.source')}</AppText>
+          <AppText tone='muted'>{t('about.privacy')}</AppText>
+          <Caption>{t('about.credit')}</Caption>
+        </Card>
+        <LevelSetting />
+        <Card title={t('settings.language')}>
+          <Choice
+            label={t('settings.language')}
+            options={[{ value: null, text: t('settings.followPhone') }, ...languages]}
+            value={language}
+            onChange={(value) => attempt(settings.set('language', value))}
+          />
+        </Card>
+        <Caption className='text-center'>Noonmark {services.system.appVersion}</Caption>
+      </Deferred>
     </Screen>
   )
 }

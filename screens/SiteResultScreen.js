@@ -1,5 +1,6 @@
 import { useStore } from 'zustand'
 import Button from '../components/Button'
+import Deferred from '../components/Deferred'
 import EmptyState from '../components/EmptyState'
 import Notice from '../components/Notice'
 import CalculationFailure from '../components/result/CalculationFailure'
@@ -82,7 +83,9 @@ function SiteResultScreen({ navigation, record }) {
         />
         <Button icon='create-outline' label={t('result.edit')} onPress={open('SiteForm')} />
       </Wrap>
-      <SiteLinks record={record} />
+      <Deferred>
+        <SiteLinks record={record} />
+      </Deferred>
     </Screen>
   )
 }

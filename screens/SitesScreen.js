@@ -118,11 +118,11 @@ export default function SitesScreen({ navigation }) {
       <List
         data={shown}
         keyExtractor={({ site }) => site.id}
-        ListHeaderComponent={
-          <View className='gap-2'>
+        header={
+          <>
             <UnreadableNotice />
             {searchable && <SiteSearch query={query} onQuery={setQuery} order={order} />}
-          </View>
+          </>
         }
         ListEmptyComponent={
           records.length === 0 ? (

@@ -16,6 +16,16 @@ export const CLIMATE_DOWNLOAD_MB = 1.3
 export function createClimates({ vault, queue, sites, activity, scheduler, results }) {
   const { store, track } = createJobStatus()
 
+  // The last climate that was read, so that the screens of one site can render it synchronously.
+  let cache = null
+  const getCached = (site) => (cache?.key === climateKey(site) ? cache.climate : null)
+
+  async function loadClimate(site) {
+    const climate = await readClimate(vault, site)
+    cache = { key: climateKey(site), climate }
+    return climate
+  }
+
   /** A month at a time, and only while neither a finger nor a dial could be kept waiting. */
   async function condense(body, site, signal) {
     await activity.untilQuiet(signal)
@@ -48,14 +58,15 @@ export function createClimates({ vault, queue, sites, activity, scheduler, resul
   return {
     ...store,
     has: (site) => vault.has(climateKey(site)),
-    read: (site) => readClimate(vault, site),
+    read: loadClimate,
+    getCached,
 
     /** Fetches the climate if it is missing, then checks the result by it. Null, or the failure. */
     async prepare(siteId) {
       const site = sites.get(siteId)?.site
       if (!site) return new Failure('cancelled')
       const outcome = scheduler.run(site, CLIMATE, async (job) => {
-        const climate = (await readClimate(vault, site)) ?? (await download(site, job))
+        const climate = (await loadClimate(site)) ?? (await download(site, job))
         const result = sites.get(siteId)?.result
         if (isFresh(result) && !job.signal.aborted) await results.check(result, climate, job)
       })

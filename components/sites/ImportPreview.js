@@ -65,7 +65,7 @@ export default function ImportPreview({ table, onBack }) {
     >
       <List
         data={[...table.problems, ...rows]}
-        ListHeaderComponent={usesDefaults ? <Notice text={t('import.defaults')} /> : null}
+        header={usesDefaults ? <Notice text={t('import.defaults')} /> : null}
         renderItem={({ item }) =>
           item.site ? (
             <ImportedSite row={item} ticked={isTicked(item)} onToggle={toggle} />

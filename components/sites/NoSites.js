@@ -18,7 +18,7 @@ export default function NoSites() {
       <Button kind='main' className='self-stretch' label={t('retry')} onPress={upkeep.retry} />
     </EmptyState>
   ) : (
-    <View className='grow gap-2'>
+    <View testID='no-sites' className='grow gap-2 pb-2'>
       <EmptyState
         picture={<Emblem size={150} />}
         title={t('sites.empty')}

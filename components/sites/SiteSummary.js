@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useText } from '../../hooks/useText'
 import { isFresh, planeOf } from '../../solar/result'
@@ -5,7 +6,7 @@ import AppText from '../AppText'
 import Caption from '../Caption'
 import StaleBadge from '../StaleBadge'
 
-export default function SiteSummary({ record: { site, result } }) {
+function SiteSummary({ record: { site, result } }) {
   const { t, format } = useText()
   return (
     <View className='flex-1 gap-0.5'>
@@ -25,3 +26,5 @@ export default function SiteSummary({ record: { site, result } }) {
     </View>
   )
 }
+
+export default memo(SiteSummary)

@@ -53,3 +53,8 @@ export const createBearingMeasurement = (measuredDeg, targetDeg) => ({
   method: 'point',
   headingRef: 'true',
 })
+
+let idCount = 0
+
+/** Returns a valid UUID that is unique within this process and the same on every run. */
+export const createTestId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`

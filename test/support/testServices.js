@@ -2,12 +2,8 @@ import { createPhone } from '../../dev/standIns/phone'
 import { createStandIns } from '../../dev/standIns/services'
 import { clock } from '../../services/clock'
 import { createStores } from '../../store/createStores'
+import { createTestId } from './fixtures'
 import { createMemoryStorage } from './memoryStorage'
-
-let idCount = 0
-
-/** Returns a valid UUID that is unique within this process and the same on every run. */
-export const createTestId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`
 
 /**
  * Returns `{ phone, services }`: the dev stand-ins on in-memory storage.

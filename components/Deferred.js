@@ -1,0 +1,7 @@
+import { useDeferredValue } from 'react'
+
+/** Mounts `children` in a background render after the first paint. For content below the fold. */
+export default function Deferred({ children }) {
+  const isMounted = useDeferredValue(true, false)
+  return isMounted ? children : null
+}
