@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { NoonmarkContext } from '../hooks/useApp'
 import { createFormat } from '../localization/format'
-import { createI18n, pickLocale } from '../localization/i18n'
+import { createI18n, memoizeTranslate, pickLocale } from '../localization/i18n'
 import { createStores } from '../store/createStores'
 
 /** Builds the stores and the language, and keeps the splash screen up until the data is read. */
@@ -23,7 +23,8 @@ export default function AppProvider({ services, children }) {
     pickLocale(language, system.locales())
   )
   const i18n = useMemo(() => createI18n(locale), [locale])
-  const { t } = useTranslation('common', { i18n })
+  const translation = useTranslation('common', { i18n })
+  const t = useMemo(() => memoizeTranslate(translation.t), [translation.t])
   const app = useMemo(
     () => ({ ...stores, t, format: createFormat(t, locale) }),
     [stores, t, locale]

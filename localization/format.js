@@ -52,7 +52,7 @@ export function createFormat(t, locale) {
       ['−', '', '+'][Math.sign(deg) + 1] + degrees(Math.abs(deg), decimals),
     plane: ({ tiltDeg, azimuthDeg }) => `${degrees(tiltDeg)} · ${bearing(azimuthDeg)}`,
     place: ({ latitude, longitude }) => `${coordinate(latitude, 0)}, ${coordinate(longitude, 90)}`,
-    percent: (value, decimals) => t('unit.percent', { value: number(value, decimals) }),
+    percent: (value, decimals) => number(value, decimals) + t('unit.percent'),
     kwh: (value) => `${number(value)} kWh`,
     kwp,
     kwhPerKwp: (value) => `${number(value)} kWh/${t('unit.kwp')}`,

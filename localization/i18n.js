@@ -34,3 +34,13 @@ export function createI18n(locale) {
   })
   return i18n
 }
+
+/** Caches the calls without options. A screen makes dozens, and an export makes several per row. */
+export function memoizeTranslate(translate) {
+  const cache = new Map()
+  return (key, options) => {
+    if (options || typeof key !== 'string') return translate(key, options)
+    if (!cache.has(key)) cache.set(key, translate(key))
+    return cache.get(key)
+  }
+}

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { Text, View } from 'react-native'
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
@@ -19,6 +19,8 @@ import { searchSites, sortSites } from '../utils/siteOrder'
 /** About as many as fill a phone's screen. */
 const SEARCH_FROM_SITES = 7
 
+const getSiteId = ({ site }) => site.id
+
 export default function SitesScreen({ navigation }) {
   const { t } = useText()
   const records = useRecords()
@@ -27,23 +29,36 @@ export default function SitesScreen({ navigation }) {
   const [deleting, setDeleting] = useState(null)
   const { selection, select, toggle, clear } = useSelection(records)
 
-  const searchable = records.length >= SEARCH_FROM_SITES || query !== ''
-  const sorted = useMemo(() => sortSites(records, order), [records, order])
-  const sought = useDeferredValue(query)
-  const shown = useMemo(() => searchSites(sorted, sought), [sorted, sought])
-  const shownIds = () => shown.map(({ site }) => site.id)
+  const isSearchable = records.length >= SEARCH_FROM_SITES || query !== ''
+  const sortedRecords = useMemo(() => sortSites(records, order), [records, order])
+  const matches = useMemo(() => searchSites(sortedRecords, query), [sortedRecords, query])
+  const getMatchIds = () => matches.map(getSiteId)
 
-  const go = (screen, params) => () => navigation.navigate(screen, params?.())
-  const open = useCallback((siteId) => navigation.navigate('SiteResult', { siteId }), [navigation])
-  const askToDelete = useCallback((siteId) => setDeleting([siteId]), [])
+  const openSite = useCallback(
+    (siteId) => navigation.navigate('SiteResult', { siteId }),
+    [navigation]
+  )
+  const confirmDelete = useCallback((siteId) => setDeleting([siteId]), [])
+  const renderSite = useCallback(
+    ({ item }) => (
+      <SiteRow
+        record={item}
+        selected={selection?.has(item.site.id)}
+        onOpen={openSite}
+        onSelect={toggle}
+        onDelete={confirmDelete}
+      />
+    ),
+    [selection, openSite, toggle, confirmDelete]
+  )
 
   const browsing = {
     start: (
       <Text
         role='heading'
         aria-level={1}
-        numberOfLines={1}
-        className='shrink pl-3 font-[Baumans] text-3xl text-ink'
+        allowFontScaling={false}
+        className='pl-3 font-[Baumans] text-[30px] text-ink'
       >
         Noonmark
       </Text>
@@ -51,7 +66,11 @@ export default function SitesScreen({ navigation }) {
     actions: (
       <>
         {records.length > 0 && (
-          <IconButton icon='download-outline' label={t('import.title')} onPress={go('Import')} />
+          <IconButton
+            icon='download-outline'
+            label={t('import.title')}
+            onPress={() => navigation.navigate('Import')}
+          />
         )}
         {records.length > 1 && (
           <IconButton
@@ -60,7 +79,11 @@ export default function SitesScreen({ navigation }) {
             onPress={() => select([])}
           />
         )}
-        <IconButton icon='settings-outline' label={t('settings.title')} onPress={go('Settings')} />
+        <IconButton
+          icon='settings-outline'
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </>
     ),
     footer: records.length > 0 && (
@@ -70,10 +93,13 @@ export default function SitesScreen({ navigation }) {
             <Wrap>
               <Button
                 label={t('compare.title')}
-                disabled={shown.length === 0}
-                onPress={go('Compare', () => ({ siteIds: shownIds() }))}
+                disabled={matches.length === 0}
+                onPress={() => navigation.navigate('Compare', { siteIds: getMatchIds() })}
               />
-              <Button label={t('batch.title')} onPress={go('CalculateAll')} />
+              <Button
+                label={t('batch.title')}
+                onPress={() => navigation.navigate('CalculateAll')}
+              />
             </Wrap>
           )}
         </View>
@@ -82,7 +108,7 @@ export default function SitesScreen({ navigation }) {
           tone='screen'
           className='h-14 w-14 bg-go'
           label={t('sites.add')}
-          onPress={go('SiteForm')}
+          onPress={() => navigation.navigate('SiteForm')}
         />
       </View>
     ),
@@ -92,7 +118,7 @@ export default function SitesScreen({ navigation }) {
     title: t('sites.selected', { count: selection.size }),
     start: <IconButton icon='close' label={t('cancel')} onPress={clear} />,
     actions: (
-      <Button kind='quiet' label={t('sites.selectAll')} onPress={() => select(shownIds())} />
+      <Button kind='quiet' label={t('sites.selectAll')} onPress={() => select(getMatchIds())} />
     ),
     footer: (
       <Wrap>
@@ -100,7 +126,7 @@ export default function SitesScreen({ navigation }) {
           icon='stats-chart'
           label={t('compare.title')}
           disabled={selection.size === 0}
-          onPress={go('Compare', () => ({ siteIds: [...selection] }))}
+          onPress={() => navigation.navigate('Compare', { siteIds: [...selection] })}
         />
         <Button
           kind='danger'
@@ -116,12 +142,12 @@ export default function SitesScreen({ navigation }) {
   return (
     <Screen list {...(selecting || browsing)}>
       <List
-        data={shown}
-        keyExtractor={({ site }) => site.id}
+        data={matches}
+        keyExtractor={getSiteId}
         header={
           <>
             <UnreadableNotice />
-            {searchable && <SiteSearch query={query} onQuery={setQuery} order={order} />}
+            {isSearchable && <SiteSearch onQuery={setQuery} order={order} />}
           </>
         }
         ListEmptyComponent={
@@ -131,15 +157,7 @@ export default function SitesScreen({ navigation }) {
             <EmptyState icon='search' title={t('sites.noMatch')} text={t('sites.noMatchText')} />
           )
         }
-        renderItem={({ item }) => (
-          <SiteRow
-            record={item}
-            selected={selection?.has(item.site.id)}
-            onOpen={open}
-            onSelect={toggle}
-            onDelete={askToDelete}
-          />
-        )}
+        renderItem={renderSite}
       />
       {deleting && (
         <DeleteSitesDialog siteIds={deleting} onClose={() => setDeleting(null)} onDeleted={clear} />

@@ -3,7 +3,7 @@ import { maxBy } from '../utils/math.js'
 import { aspectFromAzimuth } from './angles.js'
 import { ruleOfThumb } from './geography.js'
 import { figuresOf } from './result.js'
-import { createSiteYield } from './siteYield.js'
+import { getSiteYield } from './siteYield.js'
 
 /** South of here, PVGIS's own search often ends on a flat panel or a wall. See docs/figures.md. */
 const TRUSTED_FROM_LATITUDE = 23.5
@@ -53,7 +53,7 @@ export function createChooser(site, ask) {
 
   /** Gives `figures` itself, unless PVGIS rates the best plane of this climate higher. */
   async function challenge(figures, climate) {
-    const plane = createSiteYield(climate, figures).challenger()
+    const plane = getSiteYield({ site, result: figures }, climate).challenger()
     return plane ? highestYield([figures, figuresOf(await askPlane(plane), site)]) : figures
   }
 

@@ -47,9 +47,15 @@ export function createSiteYield(climate, result) {
   }
 }
 
-/** Null unless the result is for the place that the site, and so its climate, is now at. */
-export function siteYieldOf({ site, result }, climate) {
-  const here =
+const modelsByClimate = new WeakMap()
+
+/** Memoized, so that a site's screens share one model. Null if `result` is for other coordinates. */
+export function getSiteYield({ site, result }, climate) {
+  const hasSameCoordinates =
     result?.inputs.latitude === site.latitude && result.inputs.longitude === site.longitude
-  return climate && here ? createSiteYield(climate, result) : null
+  if (!climate || !hasSameCoordinates) return null
+  if (modelsByClimate.get(climate)?.result !== result) {
+    modelsByClimate.set(climate, { result, model: createSiteYield(climate, result) })
+  }
+  return modelsByClimate.get(climate).model
 }

@@ -18,10 +18,11 @@ export function createClimates({ vault, queue, sites, activity, scheduler, resul
 
   // The last climate that was read, so that the screens of one site can render it synchronously.
   let cache = null
-  const getCached = (site) => (cache?.key === climateKey(site) ? cache.climate : null)
+  const getCached = (site) =>
+    cache?.key === climateKey(site) && vault.has(cache.key) ? cache.climate : null
 
   async function loadClimate(site) {
-    const climate = await readClimate(vault, site)
+    const climate = getCached(site) ?? (await readClimate(vault, site))
     cache = { key: climateKey(site), climate }
     return climate
   }

@@ -5,7 +5,7 @@ import { useAttempt } from '../../hooks/useAttempt'
 import { useBusy } from '../../hooks/useBusy'
 import { useRecords } from '../../hooks/useStored'
 import { useText } from '../../hooks/useText'
-import { inputsOf } from '../../solar/result'
+import { sameInputs } from '../../solar/result'
 import { siteDefaults } from '../../store/siteRecord'
 import Button from '../Button'
 import IconButton from '../IconButton'
@@ -15,7 +15,16 @@ import Screen from '../Screen'
 import ImportedSite from './ImportedSite'
 import TableProblem from './TableProblem'
 
-const identityOf = (site) => JSON.stringify([site.name, inputsOf(site)])
+function createPreviewRows(importedSites, records, defaults) {
+  const savedSitesByName = new Map(records.map(({ site }) => [site.name, []]))
+  for (const { site } of records) savedSitesByName.get(site.name).push(site)
+
+  return importedSites.map((fields, index) => {
+    const site = { ...defaults, ...fields }
+    const sameNameSites = savedSitesByName.get(site.name) ?? []
+    return { site, index, saved: sameNameSites.some((savedSite) => sameInputs(savedSite, site)) }
+  })
+}
 
 /** What a table would add and what it refuses. A row identical to a saved site starts unticked. */
 export default function ImportPreview({ table, onBack }) {
@@ -30,12 +39,10 @@ export default function ImportPreview({ table, onBack }) {
     []
   )
 
-  const rows = useMemo(() => {
-    const saved = new Set(records.map(({ site }) => identityOf(site)))
-    return table.sites
-      .map((read) => ({ ...siteDefaults(settings.getState()), ...read }))
-      .map((site, index) => ({ site, index, saved: saved.has(identityOf(site)) }))
-  }, [table, records, settings])
+  const rows = useMemo(
+    () => createPreviewRows(table.sites, records, siteDefaults(settings.getState())),
+    [table, records, settings]
+  )
   const isTicked = ({ index, saved }) => ticks[index] ?? !saved
   const chosen = rows.filter(isTicked).map(({ site }) => site)
   const count = chosen.length

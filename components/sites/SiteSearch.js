@@ -1,3 +1,4 @@
+import { memo, startTransition, useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { useApp } from '../../hooks/useApp'
 import { useAttempt } from '../../hooks/useAttempt'
@@ -8,10 +9,17 @@ import colors from '../colors.json'
 import Icon from '../Icon'
 import IconButton from '../IconButton'
 
-export default function SiteSearch({ query, onQuery, order }) {
+function SiteSearch({ onQuery, order }) {
   const { settings } = useApp()
   const { t } = useText()
   const attempt = useAttempt()
+  const [query, setQuery] = useState('')
+
+  function changeQuery(text) {
+    setQuery(text)
+    startTransition(() => onQuery(text))
+  }
+
   return (
     <View className='gap-2'>
       <View className='flex-row items-center rounded-lg border border-edge bg-field pl-3'>
@@ -25,11 +33,11 @@ export default function SiteSearch({ query, onQuery, order }) {
           enterKeyHint='search'
           keyboardAppearance='dark'
           value={query}
-          onChangeText={onQuery}
+          onChangeText={changeQuery}
           className='min-h-12 min-w-0 flex-1 px-2 text-[1rem] text-ink'
         />
         {query !== '' && (
-          <IconButton icon='close' label={t('sites.clearSearch')} onPress={() => onQuery('')} />
+          <IconButton icon='close' label={t('sites.clearSearch')} onPress={() => changeQuery('')} />
         )}
       </View>
       <Choice
@@ -44,3 +52,5 @@ export default function SiteSearch({ query, onQuery, order }) {
     </View>
   )
 }
+
+export default memo(SiteSearch)

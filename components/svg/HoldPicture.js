@@ -1,5 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg'
 import colors from '../colors.json'
+import Deferred from '../Deferred'
 import Drawing from './Drawing'
 import PhoneShape from './PhoneShape'
 
@@ -63,7 +64,7 @@ const PICTURES = {
 export default function HoldPicture({ method }) {
   return (
     <Drawing width={90} height={60} viewBox='0 0 96 64'>
-      {PICTURES[method]}
+      <Deferred>{PICTURES[method]}</Deferred>
     </Drawing>
   )
 }

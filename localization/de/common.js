@@ -14,7 +14,7 @@ export default {
       Süd, Südsüdwest, Südwest, Westsüdwest,
       West, Westnordwest, Nordwest, Nordnordwest`,
   },
-  unit: { kwp: 'kWp', percent: '{{value}} %', losses: '{{value}} % Verluste' },
+  unit: { kwp: 'kWp', percent: ' %', losses: '{{value}} % Verluste' },
   kind: { tilt: 'Neigung', azimuth: 'Richtung' },
   mounting: { free: 'Frei belüftet', building: 'Dachintegriert' },
   sites: {

@@ -14,7 +14,7 @@ export default {
       South, South-Southwest, Southwest, West-Southwest,
       West, West-Northwest, Northwest, North-Northwest`,
   },
-  unit: { kwp: 'kWp', percent: '{{value}}%', losses: '{{value}}% losses' },
+  unit: { kwp: 'kWp', percent: '%', losses: '{{value}}% losses' },
   kind: { tilt: 'Tilt', azimuth: 'Direction' },
   mounting: { free: 'Open air', building: 'Built into the roof' },
   sites: {

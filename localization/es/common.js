@@ -14,7 +14,7 @@ export default {
       Sur, Sursuroeste, Suroeste, Oestesuroeste,
       Oeste, Oestenoroeste, Noroeste, Nornoroeste`,
   },
-  unit: { kwp: 'kWp', percent: '{{value}} %', losses: '{{value}} % de pérdidas' },
+  unit: { kwp: 'kWp', percent: ' %', losses: '{{value}} % de pérdidas' },
   kind: { tilt: 'Inclinación', azimuth: 'Orientación' },
   mounting: { free: 'Al aire libre', building: 'Integrado en el tejado' },
   sites: {

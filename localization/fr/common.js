@@ -14,7 +14,7 @@ export default {
       Sud, Sud-sud-ouest, Sud-ouest, Ouest-sud-ouest,
       Ouest, Ouest-nord-ouest, Nord-ouest, Nord-nord-ouest`,
   },
-  unit: { kwp: 'kWc', percent: '{{value}} %', losses: '{{value}} % de pertes' },
+  unit: { kwp: 'kWc', percent: ' %', losses: '{{value}} % de pertes' },
   kind: { tilt: 'Inclinaison', azimuth: 'Orientation' },
   mounting: { free: 'À l’air libre', building: 'Intégré au toit' },
   sites: {

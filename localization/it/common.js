@@ -14,7 +14,7 @@ export default {
       Sud, Sud-sud-ovest, Sud-ovest, Ovest-sud-ovest,
       Ovest, Ovest-nord-ovest, Nord-ovest, Nord-nord-ovest`,
   },
-  unit: { kwp: 'kWp', percent: '{{value}}%', losses: '{{value}}% di perdite' },
+  unit: { kwp: 'kWp', percent: '%', losses: '{{value}}% di perdite' },
   kind: { tilt: 'Inclinazione', azimuth: 'Orientamento' },
   mounting: { free: 'All’aria aperta', building: 'Integrato nel tetto' },
   sites: {

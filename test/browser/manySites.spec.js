@@ -21,7 +21,9 @@ test('import, calculate all, compare and export', async ({ app }) => {
 
   await app.tapControl('Compare')
   await app.tapControl('Yearly kWh', 'radio')
-  await expect(app.getControl(/ kWh, /)).toContainText(['Depot, Hall B', 'École Nord', 'Südhof'])
+  await expect
+    .poll(() => app.getRowTitles(app.getControl(/ kWh, /)))
+    .toEqual(['Depot, Hall B', 'École Nord', 'Südhof'])
 
   const csv = await app.downloadFile('Export sites (CSV)')
   expect(parseSiteTable(Buffer.from(csv)).sites).toMatchObject(
@@ -46,7 +48,7 @@ test('a pasted row identical to a saved site is not added', async ({ app }) => {
   )
   await app.tapControl('Preview')
   await app.tapControl('Add 1 site')
-  await expect(app.getByTestId('site-row')).toHaveText([/^Barn/, /^Paris workshop/])
+  await expect.poll(() => app.getRowTitles()).toEqual(['Barn', 'Paris workshop'])
 })
 
 test('Calculate all lists failures and retries them', async ({ app }) => {
@@ -69,7 +71,7 @@ test('Compare shows a roof’s percent of the best', async ({ app }) => {
 test('search ignores case and accents', async ({ app }) => {
   await app.launch({ sites: generateSites(10) })
   await app.fillField('Search sites', 'ECOLE')
-  await expect(app.getByTestId('site-row')).toHaveText([/^École 1/, /^École 8/])
+  await expect.poll(() => app.getRowTitles()).toEqual(['École 1', 'École 8'])
 })
 
 test('a long press starts a selection that can be deleted', async ({ app }) => {
@@ -80,5 +82,28 @@ test('a long press starts a selection that can be deleted', async ({ app }) => {
   await app.getSiteRow('École 1').tap()
   await app.tapControl('Delete')
   await app.tapDialogButton('Delete')
-  await expect(app.getByTestId('site-row')).toHaveText([/^Town hall 3/])
+  await expect.poll(() => app.getRowTitles()).toEqual(['Town hall 3'])
+})
+
+test('a covered list keeps only its visible rows mounted', async ({ app, page }) => {
+  await app.launch({ sites: generateSites(100) })
+  await app.tapControl('Settings')
+  await page.waitForTimeout(500)
+  await app.tapControl('Back')
+  expect(await page.getByTestId('site-row').count()).toBeLessThan(15)
+})
+
+test('a vertical drag on a row scrolls the list', async ({ app }) => {
+  await app.launch({ sites: generateSites(8) })
+  await app.getSiteRow('Clinic 7').waitFor()
+  await app.dragFinger({ x: 180, y: 530 }, { x: 0, y: -500 })
+  await expect(app.getSiteRow('Town hall 3')).toBeInViewport()
+})
+
+test('a swiped row does not offer to delete the site that replaces it', async ({ app }) => {
+  await app.launch({ sites: generateSites(20) })
+  await app.dragFinger(await app.getCenter(app.getSiteRow('Bäckerei 4')), { x: -160, y: 0 })
+  await app.getControl('Delete').waitFor()
+  await app.fillField('Search sites', 'hall')
+  await expect(app.getControl('Delete')).toBeHidden()
 })

@@ -27,6 +27,9 @@ async function renderScreen(name, storage = createMemoryStorage(entries)) {
   )
   await advanceTime(0)
   await advanceTime(0)
+  for (const square of screen.queryAllByTestId('square')) {
+    fireEvent(square, 'layout', { nativeEvent: { layout: { width: 300, height: 300 } } })
+  }
   await advanceTime(1000)
   return phone
 }
@@ -63,6 +66,11 @@ test.each([
   await renderScreen(name)
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
   expect(consoleError).not.toHaveBeenCalled()
+})
+
+test.each(['TiltAlignment', 'DirectionAlignment'])('%s renders its dial', async (name) => {
+  await renderScreen(name)
+  expect(screen.getByTestId('dial', { includeHiddenElements: true })).toBeOnTheScreen()
 })
 
 test('the empty state is not shown while storage is loading', async () => {

@@ -46,6 +46,15 @@ export class AppDriver {
     return this.getByTestId('site-row').filter({ has: this.page.getByText(name, { exact: true }) })
   }
 
+  /** Returns the first line of each row, top to bottom. Recycled rows are not in DOM order. */
+  getRowTitles(rowLocator = this.getByTestId('site-row')) {
+    return rowLocator.evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.innerText.split('\n')[0])
+    )
+  }
+
   tapControl(name, role) {
     return this.getControl(name, role).tap()
   }

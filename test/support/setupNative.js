@@ -20,4 +20,12 @@ jest.mock('@exodus/bytes/encoding.js', () => {
   return library
 })
 
+// Jest has no layout engine, so FlashList is given a 400 × 900 viewport and rows 100 high.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}))
+
 require('react-native-reanimated').setUpTests()

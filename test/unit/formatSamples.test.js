@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { siteYieldOf } from '../../solar/siteYield'
+import { getSiteYield } from '../../solar/siteYield'
 import { readBackup } from '../../store/backupFile'
 import backupSample from '../data/format-1/backup.json'
 import storageSample from '../data/format-1/storage.json'
@@ -32,7 +32,7 @@ describe('version 1 storage', () => {
 
   test('opens with a usable climate', async () => {
     const [record] = stores.sites.all()
-    const siteYield = siteYieldOf(record, await stores.climates.read(record.site))
+    const siteYield = getSiteYield(record, await stores.climates.read(record.site))
     expect(siteYield.estimate(record.plan.roof).percentOfBest).toBeCloseTo(87.5, 0)
   })
 })
