@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 
-const MAX_SIZE = 420
+const MAX_SIZE = 540
 
 /** Takes the height that is left over, and gives its child the side of the largest square in it. */
 export default function Square({ minSize, children }) {

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 import AppText from '../components/AppText'
 import Button from '../components/Button'
 import Caption from '../components/Caption'
@@ -10,25 +11,25 @@ import List from '../components/List'
 import Notice from '../components/Notice'
 import Screen from '../components/Screen'
 import RankedSite from '../components/sites/RankedSite'
-import { useRecords } from '../hooks/useStored'
+import { useApp } from '../hooks/useApp'
 import { useText } from '../hooks/useText'
 import { MEASURES, rankSites } from '../solar/ranking'
 
 export default function CompareScreen({ navigation, route }) {
   const { t, format } = useText()
   const { siteIds } = route.params
-  const records = useRecords()
+  const recordsById = useStore(useApp().sites, (state) => state.records)
   const [measure, setMeasure] = useState('perKwp')
 
-  const chosen = useMemo(() => {
-    const ids = new Set(siteIds)
-    return records.filter(({ site }) => ids.has(site.id))
-  }, [records, siteIds])
-  const { ranked, uncounted, totalKwh, totalKwp } = useMemo(
-    () => rankSites(chosen, measure),
-    [chosen, measure]
+  const records = useMemo(
+    () => siteIds.map((siteId) => recordsById.get(siteId)).filter(Boolean),
+    [recordsById, siteIds]
   )
-  const [exportSites] = useExportSites(chosen)
+  const { ranked, uncounted, totalKwh, totalKwp } = useMemo(
+    () => rankSites(records, measure),
+    [records, measure]
+  )
+  const [exportSites] = useExportSites(records)
   const formatValue = measure === 'perKwp' ? format.kwhPerKwp : format.kwh
 
   return (

@@ -28,6 +28,7 @@ export const REPORT_STYLE = markup`
   td small { display: block }
   svg { display: block; width: 100% }
   svg.small { flex: none; width: 64px }
+  svg.swatch { display: inline; width: 10px; height: 10px; margin: 0 4px 0 12px }
   text { font-size: 11px; text-anchor: middle }
   .line { fill: none; stroke: ${colors.edge}; stroke-width: 1.5 }
   .panel { stroke: ${colors.goDeep}; stroke-width: 5; stroke-linecap: round }

@@ -70,7 +70,10 @@ export function siteReport(job, text) {
   const { site, result } = record
   const planes = planesOf(job, text)
   const series = planes.filter(({ monthlyKwh }) => monthlyKwh)
-  const seriesNames = series.map(({ title }) => title).join(' / ')
+  const legend = series.map(
+    ({ title, className }) =>
+      markup`<svg class="swatch"><rect class="${className}" width="10" height="10"/></svg><small>${title}</small>`
+  )
 
   return markup`<!doctype html>
 <html lang="${format.locale}">
@@ -81,7 +84,7 @@ export function siteReport(job, text) {
   <p>${format.place(site)} · ${format.system(site)}</p>
   ${result && !isFresh(result) && markup`<p><mark>${t('report.stale')}</mark></p>`}
   <div class="planes">${planes.map((plane) => planeBox(plane, format))}</div>
-  ${series.length > 0 && markup`<h2>${t('roof.months')} (kWh) <small>${seriesNames}</small></h2>`}
+  ${series.length > 0 && markup`<h2>${t('roof.months')} (kWh) ${legend}</h2>`}
   ${series.length > 0 && monthsDrawing(series, format)}
   ${rows.length > 0 && rowsTable(rows, targetOf(record), text)}
   <footer>

@@ -11,12 +11,10 @@ export default function RoofAnswer({ siteYield, roof, dragStore }) {
   return (
     <View accessible testID='roof-answer'>
       <AppText size='large'>{t('roof.ofBest', { percent: format.percent(percentOfBest) })}</AppText>
-      <View className='flex-row flex-wrap items-baseline justify-between gap-x-2'>
-        <AppText size='title' tone='sun'>
-          {t('result.aYear', { kwh: format.kwh(yearlyKwh) })}
-        </AppText>
-        <Caption className='shrink'>{t('roof.estimate')}</Caption>
-      </View>
+      <AppText size='title' tone='sun'>
+        {t('result.aYear', { kwh: format.kwh(yearlyKwh) })}
+      </AppText>
+      <Caption>{t('roof.estimate')}</Caption>
     </View>
   )
 }

@@ -46,7 +46,7 @@ function RoofMarker({ roof, dragStore, radiusScale }) {
 export default function YieldChart({ siteYield, roof, dragStore, onChange }) {
   const { t, format } = useText()
   // Narrower than the screen, which leaves a margin for scrolling.
-  const size = clamp(useWindowDimensions().width - 128, 200, 380)
+  const size = clamp(useWindowDimensions().width - 144, 200, 380)
   const radiusScale = useMemo(
     () => scaleLinear([0, 90], [0, size / 2 - LETTER_MARGIN]).clamp(true),
     [size]

@@ -40,15 +40,17 @@ function SiteSearch({ onQuery, order }) {
           <IconButton icon='close' label={t('sites.clearSearch')} onPress={() => changeQuery('')} />
         )}
       </View>
-      <Choice
-        label={t('sites.sort')}
-        options={Object.keys(SITE_ORDERS).map((value) => ({
-          value,
-          text: t(`sites.order.${value}`),
-        }))}
-        value={order}
-        onChange={(value) => attempt(settings.set('siteOrder', value))}
-      />
+      {query === '' && (
+        <Choice
+          label={t('sites.sort')}
+          options={Object.keys(SITE_ORDERS).map((value) => ({
+            value,
+            text: t(`sites.order.${value}`),
+          }))}
+          value={order}
+          onChange={(value) => attempt(settings.set('siteOrder', value))}
+        />
+      )}
     </View>
   )
 }
