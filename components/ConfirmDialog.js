@@ -2,7 +2,7 @@ import { Modal, ScrollView, View } from 'react-native'
 import { useText } from '../hooks/useText'
 import AppText from './AppText'
 import Button from './Button'
-import Card from './Card'
+import Surface from './Surface'
 import Wrap from './Wrap'
 
 /** Asks before something is lost for good. It shows while rendered, and either answer closes it. */
@@ -34,13 +34,13 @@ export default function ConfirmDialog({
         contentContainerClassName='grow items-center justify-center px-5 py-16'
       >
         <View className='w-full max-w-[400px]'>
-          <Card title={title}>
+          <Surface title={title}>
             <AppText tone='muted'>{text}</AppText>
             <Wrap>
               <Button label={cancelLabel ?? t('cancel')} onPress={onClose} />
               <Button kind='danger' label={confirmLabel ?? t('delete')} onPress={confirm} />
             </Wrap>
-          </Card>
+          </Surface>
         </View>
       </ScrollView>
     </Modal>

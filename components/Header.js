@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useText } from '../hooks/useText'
 import AppText from './AppText'
 import Caption from './Caption'
-import IconButton from './IconButton'
+import IconControl from './IconControl'
 
 /** `start` replaces the back button. */
 export default function Header({ title, subtitle, start, actions }) {
@@ -12,7 +12,7 @@ export default function Header({ title, subtitle, start, actions }) {
   return (
     <View className='min-h-14 flex-row items-center px-1'>
       {start ?? (
-        <IconButton icon='chevron-back' label={t('back')} onPress={() => navigation.goBack()} />
+        <IconControl icon='chevron-back' label={t('back')} onPress={() => navigation.goBack()} />
       )}
       <View className='flex-1 pr-3'>
         {title && (

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useStore } from 'zustand'
 import Caption from '../components/Caption'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import Field from '../components/Field'
 import { sunAt } from '../solar/sun'
 import { placeOf } from './standIns/phone'
@@ -20,7 +20,7 @@ export default function PhoneClock({ phone, clock }) {
   }
 
   return (
-    <Card title='Clock'>
+    <Surface title='Clock'>
       <Field
         label='Set the time (UTC)'
         placeholder='2027-06-21 09:00'
@@ -32,6 +32,6 @@ export default function PhoneClock({ phone, clock }) {
           ? `The sun is ${sun.heightDeg.toFixed(0)}° high. A plumb line’s shadow falls ${shadowIn(controls, sun).toFixed(0)}° clockwise from the top of the screen.`
           : 'The sun is down.'}
       </Caption>
-    </Card>
+    </Surface>
   )
 }

@@ -1,15 +1,15 @@
 import { useStore } from 'zustand'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import FactRow from '../components/FactRow'
 
 export default function PhoneOutput({ phone }) {
   const { listeners, awake, ticks, writes } = useStore(phone.output)
   return (
-    <Card title='What the app is doing'>
+    <Surface title='What the app is doing'>
       <FactRow label='Sensors running' value={listeners} />
       <FactRow label='Screen kept awake' value={awake > 0 ? 'yes' : 'no'} />
       <FactRow label='Haptic ticks' value={ticks} />
       <FactRow label='Writes to storage' value={writes} />
-    </Card>
+    </Surface>
   )
 }

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native'
 import AppText from '../components/AppText'
 import Button from '../components/Button'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import { useBusy } from '../hooks/useBusy'
 import { SECTIONS } from './controls'
 import PhoneClock from './PhoneClock'
@@ -20,11 +20,11 @@ export default function PhonePanel({ phone, clock, onLoadSamples, style }) {
       <AppText size='title'>Simulated phone</AppText>
       <Button label='Load sample sites' busy={loading} onPress={loadSamples} />
       {Object.entries(SECTIONS).map(([title, controls]) => (
-        <Card key={title} title={title}>
+        <Surface key={title} title={title}>
           {controls.map((control) => (
             <PhoneControl key={control.name} phone={phone} {...control} />
           ))}
-        </Card>
+        </Surface>
       ))}
       <PhoneClock phone={phone} clock={clock} />
       <PhoneOutput phone={phone} />

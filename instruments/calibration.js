@@ -3,7 +3,7 @@ import { tiltOf } from './orientation.js'
 import { add, angleBetween, cross, scale, unit } from './vector.js'
 
 /** A 2° camera bump on both axes and 20 mg of sensor bias come to 4.5°. */
-export const MAX_OFFSET_DEG = 6
+const MAX_OFFSET_DEG = 6
 const MAX_SLOPE_DEG = 8
 const MAX_TURN_ERROR_DEG = 0.15
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 import Bar from '../components/Bar'
 import Button from '../components/Button'
 import Caption from '../components/Caption'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import FactRow from '../components/FactRow'
 import List from '../components/List'
 import Notice from '../components/Notice'
@@ -71,7 +71,7 @@ export default function CalculateAllScreen({ navigation }) {
         header={
           <>
             {Object.entries(ready).map(([name, count]) => (
-              <Card key={name}>
+              <Surface key={name}>
                 <FactRow
                   tone='ink'
                   label={t(`batch.${name}`)}
@@ -81,7 +81,7 @@ export default function CalculateAllScreen({ navigation }) {
                 <Caption>
                   {t(`batch.about.${name}`, { megabytes: format.brief(CLIMATE_DOWNLOAD_MB) })}
                 </Caption>
-              </Card>
+              </Surface>
             ))}
             {running && (
               <Notice

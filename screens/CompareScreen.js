@@ -6,7 +6,7 @@ import Button from '../components/Button'
 import Caption from '../components/Caption'
 import Choice from '../components/Choice'
 import { useExportSites } from '../components/documents/useExports'
-import IconButton from '../components/IconButton'
+import IconControl from '../components/IconControl'
 import List from '../components/List'
 import Notice from '../components/Notice'
 import Screen from '../components/Screen'
@@ -37,7 +37,7 @@ export default function CompareScreen({ navigation, route }) {
       list
       title={t('compare.title')}
       actions={
-        <IconButton icon='share-outline' label={t('data.exportSites')} onPress={exportSites} />
+        <IconControl icon='share-outline' label={t('data.exportSites')} onPress={exportSites} />
       }
     >
       <List

@@ -6,7 +6,7 @@ import AppText from '../components/AppText'
 import Bar from '../components/Bar'
 import Button from '../components/Button'
 import Caption from '../components/Caption'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import EmptyState from '../components/EmptyState'
 import Icon from '../components/Icon'
 import Notice from '../components/Notice'
@@ -90,13 +90,13 @@ export default function LevelCalibrationScreen({ navigation }) {
       )}
       <AppText tone='muted'>{t('level.why')}</AppText>
       {[1, 2].map((number) => (
-        <Card key={number} className='flex-row items-center'>
+        <Surface key={number} className='flex-row items-center'>
           <CalibrationPicture step={number} size={96} />
           <View className='flex-1'>
             <Caption>{t('level.stepOf', { step: number })}</Caption>
             <AppText>{t(`level.step${number}`)}</AppText>
           </View>
-        </Card>
+        </Surface>
       ))}
     </Screen>
   )

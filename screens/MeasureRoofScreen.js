@@ -6,7 +6,7 @@ import CompassCaution from '../components/align/CompassCaution'
 import HoldHint from '../components/align/HoldHint'
 import SensorProblem from '../components/align/SensorProblem'
 import Button from '../components/Button'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import Notice from '../components/Notice'
 import Answer from '../components/result/Answer'
 import Screen from '../components/Screen'
@@ -71,7 +71,7 @@ function MeasureRoofScreen({ navigation, record }) {
       )}
       {!problem && obstacle && <Notice text={t(`obstacle.${obstacle}`)} />}
       {plane && (
-        <Card>
+        <Surface>
           <Answer
             label={t('kind.tilt')}
             value={format.degrees(plane.tiltDeg)}
@@ -85,7 +85,7 @@ function MeasureRoofScreen({ navigation, record }) {
               picture={<CompassRose azimuthDeg={plane.azimuthDeg} />}
             />
           )}
-        </Card>
+        </Surface>
       )}
       {plane && !calibrated && (
         <Notice kind='caution' text={t('measure.needsLevel')} action={<CalibrateButton />} />

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import AppText from '../components/AppText'
 import Button from '../components/Button'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import FactRow from '../components/FactRow'
 import Notice from '../components/Notice'
 import Screen from '../components/Screen'
@@ -61,7 +61,7 @@ export default function RestoreScreen({ navigation }) {
         <Notice kind='error' text={format.failure(failure)} hint={t('restore.untouched')} />
       )}
       {summary && (
-        <Card title={t('restore.from', { time: format.dateTime(backup.createdAt) })}>
+        <Surface title={t('restore.from', { time: format.dateTime(backup.createdAt) })}>
           {COUNTS.map((name) => (
             <FactRow key={name} label={t(`restore.${name}`)} value={format.number(summary[name])} />
           ))}
@@ -69,7 +69,7 @@ export default function RestoreScreen({ navigation }) {
             label={t('settings.title')}
             value={t(summary.settingsChange ? 'restore.settingsTaken' : 'restore.settingsKept')}
           />
-        </Card>
+        </Surface>
       )}
       {summary?.skippedSites > 0 && (
         <Notice

@@ -1,6 +1,6 @@
 import AppText from '../components/AppText'
 import Caption from '../components/Caption'
-import Card from '../components/Card'
+import Surface from '../components/Surface'
 import Choice from '../components/Choice'
 import Deferred from '../components/Deferred'
 import Screen from '../components/Screen'
@@ -28,7 +28,7 @@ export default function SettingsScreen() {
 
   return (
     <Screen title={t('settings.title')}>
-      <Card title={t('settings.alignment')}>
+      <Surface title={t('settings.alignment')}>
         <ToleranceSetting
           name='tiltToleranceDeg'
           label={t('settings.tiltTolerance')}
@@ -39,8 +39,8 @@ export default function SettingsScreen() {
           label={t('settings.azimuthTolerance')}
           limits={AZIMUTH_TOLERANCE}
         />
-      </Card>
-      <Card title={t('settings.newSites')}>
+      </Surface>
+      <Surface title={t('settings.newSites')}>
         <NumberSetting
           name='defaultPeakPowerKw'
           label={t('settings.peakPower')}
@@ -51,23 +51,23 @@ export default function SettingsScreen() {
           label={t('settings.losses')}
           parse={SITE_FIELDS.systemLossPct}
         />
-      </Card>
+      </Surface>
       <Deferred>
         <DataActions />
-        <Card title={t('about.title')}>
+        <Surface title={t('about.title')}>
           <AppText tone='muted'>{t('about.source')}</AppText>
           <AppText tone='muted'>{t('about.privacy')}</AppText>
           <Caption>{t('about.credit')}</Caption>
-        </Card>
+        </Surface>
         <LevelSetting />
-        <Card title={t('settings.language')}>
+        <Surface title={t('settings.language')}>
           <Choice
             label={t('settings.language')}
             options={[{ value: null, text: t('settings.followPhone') }, ...languages]}
             value={language}
             onChange={(value) => attempt(settings.set('language', value))}
           />
-        </Card>
+        </Surface>
         <Caption className='text-center'>Noonmark {services.system.appVersion}</Caption>
       </Deferred>
     </Screen>

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react'
 import { Text, View } from 'react-native'
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
-import IconButton from '../components/IconButton'
+import IconControl from '../components/IconControl'
 import List from '../components/List'
 import Screen from '../components/Screen'
 import DeleteSitesDialog from '../components/sites/DeleteSitesDialog'
@@ -66,20 +66,20 @@ export default function SitesScreen({ navigation }) {
     actions: (
       <>
         {records.length > 0 && (
-          <IconButton
+          <IconControl
             icon='download-outline'
             label={t('import.title')}
             onPress={() => navigation.navigate('Import')}
           />
         )}
         {records.length > 1 && (
-          <IconButton
+          <IconControl
             icon='checkmark-circle-outline'
             label={t('sites.select')}
             onPress={() => select([])}
           />
         )}
-        <IconButton
+        <IconControl
           icon='settings-outline'
           label={t('settings.title')}
           onPress={() => navigation.navigate('Settings')}
@@ -103,7 +103,7 @@ export default function SitesScreen({ navigation }) {
             </Wrap>
           )}
         </View>
-        <IconButton
+        <IconControl
           icon='add'
           tone='screen'
           className='h-14 w-14 bg-go'
@@ -116,7 +116,7 @@ export default function SitesScreen({ navigation }) {
 
   const selecting = selection && {
     title: t('sites.selected', { count: selection.size }),
-    start: <IconButton icon='close' label={t('cancel')} onPress={clear} />,
+    start: <IconControl icon='close' label={t('cancel')} onPress={clear} />,
     actions: (
       <Button kind='quiet' label={t('sites.selectAll')} onPress={() => select(getMatchIds())} />
     ),

@@ -6,7 +6,7 @@ const INPUT_NAMES = ['latitude', 'longitude', 'peakPowerKw', 'systemLossPct', 'm
 export const NEARLY_FLAT_DEG = 5
 
 /** The parts of a site that a result depends on. */
-export const inputsOf = (site) => Object.fromEntries(INPUT_NAMES.map((name) => [name, site[name]]))
+const getInputs = (site) => Object.fromEntries(INPUT_NAMES.map((name) => [name, site[name]]))
 
 export const sameInputs = (a, b) => INPUT_NAMES.every((name) => a[name] === b[name])
 
@@ -31,6 +31,6 @@ export function figuresOf(answer, site) {
     monthlyYieldKwh: answer.monthlyKwh,
     yearlyDeviationKwh: answer.yearlyDeviationKwh,
     radiationDb: answer.radiationDb,
-    inputs: inputsOf(site),
+    inputs: getInputs(site),
   }
 }

@@ -5,7 +5,7 @@ import { useSetting } from '../../hooks/useStored'
 import { useText } from '../../hooks/useText'
 import { isFresh } from '../../solar/result'
 import { targetOf } from '../../solar/target'
-import IconButton from '../IconButton'
+import IconControl from '../IconControl'
 import Screen from '../Screen'
 import StaleBadge from '../StaleBadge'
 import TargetNotice from '../TargetNotice'
@@ -27,7 +27,7 @@ export default function AlignmentFrame({ title, record, reading, children }) {
       title={title}
       subtitle={isBest ? record.site.name : t('target.is', { source: format.targetSource(target) })}
       actions={
-        <IconButton
+        <IconControl
           role='switch'
           aria-checked={tone}
           label={t('align.tone')}

@@ -7,7 +7,7 @@ import { useText } from '../../hooks/useText'
 import { MAX_ROW } from '../../utils/limits'
 import AppText from '../AppText'
 import Button from '../Button'
-import IconButton from '../IconButton'
+import IconControl from '../IconControl'
 import Wrap from '../Wrap'
 
 /** The row stepper and "Mark aligned". The row starts where the site's last log left off. */
@@ -22,7 +22,7 @@ export default function MarkBar({ siteId, reading }) {
   return (
     <Wrap>
       <View className='grow flex-row items-center justify-between rounded-lg bg-card'>
-        <IconButton
+        <IconControl
           icon='chevron-back'
           label={t('rows.previous')}
           disabled={row === null}
@@ -31,7 +31,7 @@ export default function MarkBar({ siteId, reading }) {
         <AppText size='strong' aria-live='polite'>
           {format.row(row)}
         </AppText>
-        <IconButton
+        <IconControl
           icon='chevron-forward'
           label={t('rows.next')}
           disabled={row === MAX_ROW}

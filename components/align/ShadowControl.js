@@ -2,7 +2,7 @@ import { useCallback } from 'react'
 import { View } from 'react-native'
 import { useText } from '../../hooks/useText'
 import DragSurface from '../DragSurface'
-import IconButton from '../IconButton'
+import IconControl from '../IconControl'
 import ShadowDial from '../svg/ShadowDial'
 
 /** The shadow dial, whose line is dragged onto the real shadow or nudged there a degree at a time. */
@@ -16,13 +16,13 @@ export default function ShadowControl({ onSeen, ...dial }) {
       <DragSurface label={t('shadow.dial')} size={dial.size} onDrag={drag}>
         <ShadowDial {...dial} />
       </DragSurface>
-      <IconButton
+      <IconControl
         className='absolute bottom-0 left-0 bg-field'
         icon='arrow-undo'
         label={t('shadow.anticlockwise')}
         onPress={nudge(-1)}
       />
-      <IconButton
+      <IconControl
         className='absolute bottom-0 right-0 bg-field'
         icon='arrow-redo'
         label={t('shadow.clockwise')}

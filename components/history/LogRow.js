@@ -3,7 +3,7 @@ import { useText } from '../../hooks/useText'
 import { figuresFor, notesFor } from '../../localization/instruction'
 import AppText from '../AppText'
 import Caption from '../Caption'
-import IconButton from '../IconButton'
+import IconControl from '../IconControl'
 
 export default function LogRow({ log, onDelete }) {
   const { t, format } = useText()
@@ -18,7 +18,7 @@ export default function LogRow({ log, onDelete }) {
         </Caption>
         <Caption>{`${format.dateTime(log.createdAt)} · ${notesFor(log, t)}`}</Caption>
       </View>
-      <IconButton
+      <IconControl
         icon='trash-outline'
         tone='muted'
         label={t('history.delete', { title })}

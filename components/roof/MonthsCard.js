@@ -1,5 +1,5 @@
 import { useText } from '../../hooks/useText'
-import Card from '../Card'
+import Surface from '../Surface'
 import colors from '../colors.json'
 import MonthBars from '../svg/MonthBars'
 import Legend from './Legend'
@@ -19,7 +19,7 @@ export default function MonthsCard({ siteYield, roof }) {
     )
     .join(' ')
   return (
-    <Card title={t('roof.months')}>
+    <Surface title={t('roof.months')}>
       <MonthBars label={label} roofKwh={roofKwh} bestKwh={bestKwh} />
       <Legend
         items={[
@@ -27,6 +27,6 @@ export default function MonthsCard({ siteYield, roof }) {
           { text: t('roof.best'), color: colors.edge },
         ]}
       />
-    </Card>
+    </Surface>
   )
 }

@@ -6,7 +6,7 @@ import { useText } from '../../hooks/useText'
 import CalibrateButton from '../align/CalibrateButton'
 import AppText from '../AppText'
 import Button from '../Button'
-import Card from '../Card'
+import Surface from '../Surface'
 import ConfirmDialog from '../ConfirmDialog'
 import Wrap from '../Wrap'
 
@@ -17,7 +17,7 @@ export default function LevelSetting() {
   const calibration = useCalibration()
   const [asking, setAsking] = useState(false)
   return (
-    <Card title={t('level.title')}>
+    <Surface title={t('level.title')}>
       <AppText tone='muted'>
         {calibration
           ? t('level.doneOn', { date: format.date(calibration.createdAt) })
@@ -36,6 +36,6 @@ export default function LevelSetting() {
           onClose={() => setAsking(false)}
         />
       )}
-    </Card>
+    </Surface>
   )
 }

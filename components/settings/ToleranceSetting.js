@@ -7,7 +7,7 @@ import { useText } from '../../hooks/useText'
 import { clamp } from '../../utils/math'
 import DegreeSlider from '../DegreeSlider'
 import FactRow from '../FactRow'
-import IconButton from '../IconButton'
+import IconControl from '../IconControl'
 
 export default function ToleranceSetting({ name, label, limits }) {
   const { settings } = useApp()
@@ -20,14 +20,14 @@ export default function ToleranceSetting({ name, label, limits }) {
     <View>
       <FactRow label={label} value={format.degrees(value)} />
       <View className='flex-row items-center'>
-        <IconButton
+        <IconControl
           icon='remove'
           label={t('settings.decrease', { label })}
           disabled={value <= min}
           onPress={nudge(-1)}
         />
         <DegreeSlider label={label} {...limits} value={value} onChange={change} />
-        <IconButton
+        <IconControl
           icon='add'
           label={t('settings.increase', { label })}
           disabled={value >= max}

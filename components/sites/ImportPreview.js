@@ -8,7 +8,7 @@ import { useText } from '../../hooks/useText'
 import { sameInputs } from '../../solar/result'
 import { siteDefaults } from '../../store/siteRecord'
 import Button from '../Button'
-import IconButton from '../IconButton'
+import IconControl from '../IconControl'
 import List from '../List'
 import Notice from '../Notice'
 import Screen from '../Screen'
@@ -59,7 +59,7 @@ export default function ImportPreview({ table, onBack }) {
       list
       title={t('import.title')}
       subtitle={t('import.summary', { read: rows.length, refused: table.problems.length })}
-      start={<IconButton icon='chevron-back' label={t('back')} onPress={onBack} />}
+      start={<IconControl icon='chevron-back' label={t('back')} onPress={onBack} />}
       footer={
         <Button
           kind='main'

@@ -7,7 +7,7 @@ import { SITE_ORDERS } from '../../utils/siteOrder'
 import Choice from '../Choice'
 import colors from '../colors.json'
 import Icon from '../Icon'
-import IconButton from '../IconButton'
+import IconControl from '../IconControl'
 
 function SiteSearch({ onQuery, order }) {
   const { settings } = useApp()
@@ -37,7 +37,11 @@ function SiteSearch({ onQuery, order }) {
           className='min-h-12 min-w-0 flex-1 px-2 text-[1rem] text-ink'
         />
         {query !== '' && (
-          <IconButton icon='close' label={t('sites.clearSearch')} onPress={() => changeQuery('')} />
+          <IconControl
+            icon='close'
+            label={t('sites.clearSearch')}
+            onPress={() => changeQuery('')}
+          />
         )}
       </View>
       {query === '' && (

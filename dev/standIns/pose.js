@@ -19,7 +19,7 @@ const turn = (axes, [from, to, deg]) => ({
 const FLAT = { x: { x: 1, y: 0, z: 0 }, y: { x: 0, y: 1, z: 0 }, z: { x: 0, y: 0, z: 1 } }
 
 /** The phone's own axes, as directions in the world. */
-export const axesOf = ({ headingDeg, tiltDeg, spinDeg = 0, bumpDeg = 0 }) =>
+const getPhoneAxes = ({ headingDeg, tiltDeg, spinDeg = 0, bumpDeg = 0 }) =>
   [
     ['y', 'x', headingDeg],
     ['z', 'y', tiltDeg],
@@ -42,7 +42,7 @@ const pointing = (bearingDeg, heightDeg, size = 1) => ({
 
 /** In g, +z face up. */
 export function gravityIn(pose) {
-  const { x, y, z } = asSeenBy(axesOf(pose), FLAT.z)
+  const { x, y, z } = asSeenBy(getPhoneAxes(pose), FLAT.z)
   const { biasG = 0 } = pose
   return { x: x + biasG, y: y + biasG, z }
 }
@@ -51,13 +51,13 @@ export function gravityIn(pose) {
 export function fieldIn(pose, { declinationDeg, dipDeg, strengthUt }) {
   const { x, y, z } = pointing(declinationDeg, -dipDeg, strengthUt)
   const { steelUt = 0 } = pose
-  return asSeenBy(axesOf(pose), { x: x + 0.6 * steelUt, y, z: z + 0.8 * steelUt })
+  return asSeenBy(getPhoneAxes(pose), { x: x + 0.6 * steelUt, y, z: z + 0.8 * steelUt })
 }
 
 /** Where a plumb line over the screen's centre shades it, by following one ray of sunlight past it. */
 export function shadowIn(pose, sun) {
-  const bob = asSeenBy(axesOf(pose), FLAT.z)
-  const ray = asSeenBy(axesOf(pose), pointing(sun.azimuthDeg, sun.heightDeg))
+  const bob = asSeenBy(getPhoneAxes(pose), FLAT.z)
+  const ray = asSeenBy(getPhoneAxes(pose), pointing(sun.azimuthDeg, sun.heightDeg))
   const run = bob.z / ray.z
   return bearingOf(bob.x - run * ray.x, bob.y - run * ray.y)
 }

@@ -1,6 +1,6 @@
 import { CAPE_TOWN, generateSites, NAIROBI, PARIS, SYDNEY, TROMSO } from './fixtures'
 
-export const LONG_NAME = 'Gemeinschaftsgrundschule Oberpfaffenhofen, Turnhalle Südwest'
+const LONG_NAME = 'Gemeinschaftsgrundschule Oberpfaffenhofen, Turnhalle Südwest'
 
 const PLANE = { tiltDeg: 36, azimuthDeg: 180 }
 const FIXED_SITE = { sites: [PARIS], plane: PLANE, calibrated: true }

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import AppText from './AppText'
 
-export default function Card({ title, className = '', children }) {
+export default function Surface({ title, className = '', children }) {
   return (
     <View className={`gap-3 rounded-lg bg-card p-4 ${className}`}>
       {title && (

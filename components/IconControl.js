@@ -1,7 +1,7 @@
 import Icon from './Icon'
 import Touchable from './Touchable'
 
-export default function IconButton({ icon, tone, className = '', ...props }) {
+export default function IconControl({ icon, tone, className = '', ...props }) {
   return (
     <Touchable className={`items-center justify-center rounded-lg ${className}`} {...props}>
       <Icon name={icon} tone={props.disabled ? 'edge' : tone} size={24} />
