@@ -12,4 +12,5 @@ exports.launchOptions = {
   args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
 }
 
-exports.launchChromium = () => chromium.launch(exports.launchOptions)
+exports.launchChromium = (extraArgs = []) =>
+  chromium.launch({ ...exports.launchOptions, args: [...exports.launchOptions.args, ...extraArgs] })
