@@ -26,7 +26,7 @@ export function useDirectionReading(record, method) {
     () => ({ ...base, sun, seenDeg, calibrated }),
     [base, sun, seenDeg, calibrated]
   )
-  const sensors = useSensors({ compass, askLocation: true, siteId: record.site.id })
+  const sensors = useSensors({ compass, requestLocation: true, siteId: record.site.id })
   const reading = useReading(sensors, DIRECTION_METHODS[method], setup)
   const problem = useStore(
     sensors,

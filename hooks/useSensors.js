@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useId, useState, useSyncExternalStore } from 'react'
+import { useEffect, useId, useRef, useState, useSyncExternalStore } from 'react'
 import { createStore } from 'zustand/vanilla'
 import { watchSensors } from '../store/sensors'
 import { useApp } from './useApp'
@@ -11,41 +11,37 @@ export function useIsLive() {
   return useIsFocused() && inForeground
 }
 
-// Asked once a screen: Android's prompt sends the app to the background, which restarts the sensors.
-function useLocationPermission(wanted) {
-  const { location } = useApp().services
-  const [granted, setGranted] = useState(false)
-  useEffect(() => {
-    if (wanted) location.requestPermission().then(setGranted, () => {})
-  }, [location, wanted])
-  return granted
-}
-
 /**
- * A store of the sensors' state, so that a sample renders only what subscribes to it. The sensors
- * run, and the screen stays awake, while the screen is live. `siteId` is the site being aligned.
+ * Returns a store of the sensor state, so that a sample re-renders only its subscribers. Sensors and
+ * wake lock are active while the screen is focused and in the foreground.
  */
-export function useSensors({ compass = false, askLocation = false, siteId }) {
+export function useSensors({ compass = false, requestLocation = false, siteId }) {
   const { services, activity } = useApp()
   const [store] = useState(() => createStore(() => ({})))
-  const live = useIsLive()
-  const trueNorth = useLocationPermission(askLocation)
-  const tag = useId()
+  const isLive = useIsLive()
+  const wakeLockTag = useId()
+  const locationPermission = useRef(false)
+
+  // Requested once per mount: Android's prompt backgrounds the app, which restarts the sensors.
+  useEffect(() => {
+    if (requestLocation) locationPermission.current = services.location.requestPermission()
+  }, [services, requestLocation])
 
   useEffect(() => {
-    if (!live) return
-    const stops = [activity.openDial(siteId), services.system.keepAwake(tag)]
-    return () => stops.forEach((stop) => stop())
-  }, [services, activity, live, siteId, tag])
+    if (!isLive) return
+    const cleanups = [activity.openDial(siteId), services.system.keepAwake(wakeLockTag)]
+    return () => cleanups.forEach((cleanUp) => cleanUp())
+  }, [services, activity, isLive, siteId, wakeLockTag])
 
   useEffect(() => {
-    if (!live) return
-    const stop = watchSensors(services, { compass, trueNorth }, store.setState)
+    if (!isLive) return
+    const options = { compass, trueNorth: locationPermission.current }
+    const stopSensors = watchSensors(services, options, store.setState)
     return () => {
-      stop()
+      stopSensors()
       store.setState({}, true)
     }
-  }, [services, store, live, compass, trueNorth])
+  }, [services, store, isLive, compass])
 
   return store
 }

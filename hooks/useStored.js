@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useMemo } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useMemo } from 'react'
 import { useStore } from 'zustand'
 import { useApp } from './useApp'
 
@@ -15,13 +15,15 @@ export function useRecords() {
   return useMemo(() => [...records.values()], [records])
 }
 
-/** A site's logs, loaded on demand. `logs` is null while loading, and if they `failed` to. */
+/** A site's logs, loaded on demand. `logs` is null while loading, and when `failed` is true. */
 export function useLogs(siteId) {
   const store = useApp().logs
-  const open = useStore(store)
-  const wanted = useIsFocused() && open.siteId !== siteId
-  useEffect(() => {
-    if (wanted) store.open(siteId)
-  }, [store, siteId, wanted])
-  return open.siteId === siteId ? open : { logs: null, failed: false }
+  const state = useStore(store)
+  const isLoaded = state.siteId === siteId
+  useFocusEffect(
+    useCallback(() => {
+      if (!isLoaded) store.open(siteId)
+    }, [store, siteId, isLoaded])
+  )
+  return isLoaded ? state : { logs: null, failed: false }
 }

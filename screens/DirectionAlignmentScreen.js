@@ -1,9 +1,8 @@
 import { useState } from 'react'
-import { useStore } from 'zustand'
 import AlignmentFrame from '../components/align/AlignmentFrame'
 import CalibrateButton from '../components/align/CalibrateButton'
-import CompassCaution from '../components/align/CompassCaution'
 import CompassNotes from '../components/align/CompassNotes'
+import DirectionNotice from '../components/align/DirectionNotice'
 import HoldHint from '../components/align/HoldHint'
 import InstrumentCard from '../components/align/InstrumentCard'
 import SensorProblem from '../components/align/SensorProblem'
@@ -12,19 +11,16 @@ import ShadowWait from '../components/align/ShadowWait'
 import Button from '../components/Button'
 import Choice from '../components/Choice'
 import EmptyState from '../components/EmptyState'
-import Notice from '../components/Notice'
 import CompassDial from '../components/svg/CompassDial'
 import withRecord from '../components/withRecord'
 import { DIRECTION_METHODS, useDirectionReading } from '../hooks/useDirectionReading'
 import { useText } from '../hooks/useText'
-import { MIN_FACING_TILT_DEG } from '../instruments/readings'
 
 function DirectionAlignmentScreen({ record }) {
   const { t, format } = useText()
   const [method, setMethod] = useState('point')
   const direction = useDirectionReading(record, method)
   const { reading, target, earth, sun, problem, calibrated, seenDeg, setSeenDeg } = direction
-  const tooFlat = useStore(reading, ({ obstacle }) => obstacle === 'tooFlat')
   const card = { record, reading, targetText: format.bearing(target.azimuthDeg) }
 
   function changeMethod(next) {
@@ -71,14 +67,7 @@ function DirectionAlignmentScreen({ record }) {
         <InstrumentCard {...card} renderDial={(dial) => <CompassDial {...dial} />}>
           <CompassNotes reading={reading} target={target} />
         </InstrumentCard>
-        {tooFlat ? (
-          <Notice
-            text={t('caution.tooFlat', { tilt: format.degrees(MIN_FACING_TILT_DEG) })}
-            action={renderMethodButton('point')}
-          />
-        ) : (
-          <CompassCaution reading={reading} earth={earth} action={renderMethodButton('shadow')} />
-        )}
+        <DirectionNotice reading={reading} earth={earth} renderMethodButton={renderMethodButton} />
       </>
     )
   }

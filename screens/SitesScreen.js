@@ -147,7 +147,7 @@ export default function SitesScreen({ navigation }) {
         header={
           <>
             <UnreadableNotice />
-            {isSearchable && <SiteSearch onQuery={setQuery} order={order} />}
+            {isSearchable && <SiteSearch query={query} onQuery={setQuery} order={order} />}
           </>
         }
         ListEmptyComponent={

@@ -34,7 +34,8 @@ function follow(sensor, clock, convert, onChange) {
 
 /**
  * Runs the sensors until the returned function is called, and reports their state once for each
- * accelerometer sample. `compass` adds the magnetometer, and `trueNorth` the system's heading.
+ * accelerometer sample. `compass` adds the magnetometer. `trueNorth`, a boolean or a promise of
+ * one, adds the system's heading.
  */
 export function watchSensors(services, { compass, trueNorth }, onState) {
   const { accelerometer, magnetometer, location, clock } = services
@@ -83,6 +84,7 @@ export function watchSensors(services, { compass, trueNorth }, onState) {
   }
 
   async function startHeading() {
+    if (!(await trueNorth) || stopped) return
     const onHeading = (event) => (facts.heading = readHeading(event, platform))
     stopHeading = await location.watchHeading(onHeading, failCompass)
     if (stopped) stopHeading()
@@ -91,7 +93,7 @@ export function watchSensors(services, { compass, trueNorth }, onState) {
   startGravity().catch(() => failTilt('noTiltSensor'))
   if (compass) startField().catch(failCompass)
   // Without the system's heading, the reading stays magnetic and says so.
-  if (compass && trueNorth) startHeading().catch(() => {})
+  if (compass) startHeading().catch(() => {})
 
   return () => {
     stopped = true

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla'
 import { Failure } from '../utils/failure'
 import { MAX_SITES } from '../utils/limits'
-import { sum } from '../utils/math'
 import { climateKey, isSiteKey, ownerOf, siteKey, SiteRecord } from './format'
+import { createLogCounts } from './logCounts'
 import { createRecords, newTarget, withPlan, withStatus } from './siteRecord'
 import { readClimate } from './storedClimate'
 import { timestampAfter } from './time'
@@ -19,14 +19,14 @@ export function createSites({ services, vault, queue, settings }) {
     return get(siteId)
   }
 
-  // Stored with each site, so that the cap on logs needs none of them loaded. Never below the truth.
-  let logCounts = new Map()
+  // Stored with each site, so that checking MAX_LOGS loads no logs. Each count is an upper bound.
+  let logCounts = createLogCounts()
 
   const write = (records, counts) =>
     vault.write(
       records.map((record) => {
         const { id } = record.site
-        return [siteKey(id), { ...record, logCount: counts?.get(id) ?? logCounts.get(id) ?? 0 }]
+        return [siteKey(id), { ...record, logCount: counts?.get(id) ?? logCounts.getCount(id) }]
       })
     )
 
@@ -55,7 +55,8 @@ export function createSites({ services, vault, queue, settings }) {
     const keys = vault.keys().filter(isSiteKey)
     const [read] = await Promise.all([vault.readMany(keys, SiteRecord), alongside?.()])
     const stored = read.filter(Boolean)
-    logCounts = new Map(stored.map(({ site, logCount }) => [site.id, logCount]))
+    logCounts = createLogCounts()
+    for (const { site, logCount } of stored) logCounts.setCount(site.id, logCount)
     const records = new Map(stored.map((record) => [record.site.id, withStatus(record)]))
     store.setState({ status: 'ready', records })
     await trySweep()
@@ -65,7 +66,7 @@ export function createSites({ services, vault, queue, settings }) {
   async function put(changed, counts) {
     const checked = changed.map(withStatus)
     await write(checked, counts)
-    counts?.forEach((count, siteId) => logCounts.set(siteId, count))
+    counts?.forEach((count, siteId) => logCounts.setCount(siteId, count))
     const records = new Map(store.getState().records)
     for (const record of checked) records.set(record.site.id, record)
     store.setState({ records })
@@ -105,12 +106,12 @@ export function createSites({ services, vault, queue, settings }) {
     checkRoom,
     change,
 
-    logCountOf: (siteId) => logCounts.get(siteId) ?? 0,
-    totalLogCount: () => sum([...logCounts.values()]),
+    logCountOf: (siteId) => logCounts.getCount(siteId),
+    totalLogCount: () => logCounts.getTotal(),
 
     async putLogCount(siteId, count) {
       await write([get(siteId)], new Map([[siteId, count]]))
-      logCounts.set(siteId, count)
+      logCounts.setCount(siteId, count)
     },
 
     /** Resolves to the new sites' ids. */
@@ -166,7 +167,7 @@ export function createSites({ services, vault, queue, settings }) {
         const records = new Map(store.getState().records)
         for (const siteId of siteIds) {
           records.delete(siteId)
-          logCounts.delete(siteId)
+          logCounts.setCount(siteId, 0)
         }
         store.setState({ records })
         await trySweep()

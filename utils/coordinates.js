@@ -1,7 +1,7 @@
 import { findLink, placeInLink } from './mapLinks.js'
 import { roundTo } from './math.js'
 import { DECIMAL, plainDigits, toNumber } from './numbers.js'
-import { tidy } from './text.js'
+import { isPlainNumber, tidy } from './text.js'
 
 export const AXES = {
   latitude: { max: 90, letters: 'NS' },
@@ -31,13 +31,17 @@ const LABEL =
 /** Where a pair may divide, the surest first. The last is beside a hemisphere letter. */
 const DIVIDERS = [/ ?[;|/] ?/g, / ?, | ,/g, / /g, /,/g, /(?=[NSEWO])/g, /(?<=[NSEWO])/g]
 
-const shorten = (text) =>
-  HEMISPHERE_WORDS.reduce(
+/** Returns `text` in upper case, with exponents expanded and hemisphere words as letters. */
+function normalizeText(text) {
+  if (isPlainNumber(text)) return text
+  const upperCaseText = tidy(text)
+    .toUpperCase()
+    .replace(EXPONENT_FORM, (number) => plainDigits(toNumber(number)))
+  return HEMISPHERE_WORDS.reduce(
     (result, [words, letter]) => result.replace(words, letter),
-    tidy(text)
-      .toUpperCase()
-      .replace(EXPONENT_FORM, (number) => plainDigits(toNumber(number)))
+    upperCaseText
   )
+}
 
 /** The parts of one angle, or null if the text is not written like one. */
 function readAngle(text) {
@@ -65,7 +69,7 @@ function valueOf(angle, axis) {
 
 /** One 'latitude' or 'longitude' in decimal degrees, or in degrees, minutes and seconds. */
 export function parseCoordinate(text, axis) {
-  const typed = shorten(text)
+  const typed = normalizeText(text)
   return /^-?$/.test(typed) ? { error: 'empty' } : valueOf(readAngle(typed), axis)
 }
 
@@ -111,10 +115,10 @@ export function parseCoordinatePair(text) {
   const link = findLink(text)
   if (link) {
     const place = placeInLink(link)
-    return place ? pairOf(place.map(shorten).map(readAngle)) : { error: 'linkWithoutPlace' }
+    return place ? pairOf(place.map(normalizeText).map(readAngle)) : { error: 'linkWithoutPlace' }
   }
 
-  const typed = shorten(text.trim().replace(/[,;]?\s*[\t\n]\s*/g, ';')).replace(
+  const typed = normalizeText(text.trim().replace(/[,;]?\s*[\t\n]\s*/g, ';')).replace(
     /^[([] ?| ?[)\]]$/g,
     ''
   )
@@ -127,8 +131,8 @@ export function parseCoordinatePair(text) {
 }
 
 /** Whether a field's text lies south or west, however much of it has been typed. */
-export const isSouthOrWest = (text) => /^-|[SW]/.test(shorten(text))
+export const isSouthOrWest = (text) => /^-|[SW]/.test(normalizeText(text))
 
 /** The same text moved to the other side of the equator or of Greenwich, by its sign alone. */
 export const withHemisphere = (text, southOrWest) =>
-  (southOrWest ? '-' : '') + shorten(text).replace(/^[NSEWO]? ?[+-]? ?| ?[NSEWO]$/g, '')
+  (southOrWest ? '-' : '') + normalizeText(text).replace(/^[NSEWO]? ?[+-]? ?| ?[NSEWO]$/g, '')

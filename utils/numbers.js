@@ -1,6 +1,6 @@
 import { RAD_PER_DEG } from '../solar/angles.js'
 import { roundTo } from './math.js'
-import { tidy } from './text.js'
+import { isPlainNumber, tidy } from './text.js'
 
 // Every parser gives `{ value }`, or `{ error }` with what that error's message needs.
 
@@ -25,9 +25,9 @@ const GROUPED = /^[1-9]\d{0,2}([ '.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/
  * `factor` applies to a bare number. `mark` is the writer's decimal mark, where that is known.
  */
 export function parseNumber(text, { min, max, units = {}, factor = 1, mark }) {
-  const typed = tidy(text)
-  if (typed === '') return { error: 'empty' }
-  const [, sign, digits = '', exponent = 0, unit] = QUANTITY.exec(typed) ?? []
+  const normalizedText = isPlainNumber(text) ? text : tidy(text)
+  if (normalizedText === '') return { error: 'empty' }
+  const [, sign, digits = '', exponent = 0, unit] = QUANTITY.exec(normalizedText) ?? []
   const scale = unit ? units[unit.toLowerCase()] : factor
   const groupMark = PLAIN.test(digits) ? null : GROUPED.exec(digits)?.[1]
   if (groupMark === undefined || typeof scale !== 'number') return { error: 'notNumber' }

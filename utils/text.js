@@ -1,3 +1,6 @@
+/** True for text such as "-48.85", which needs no normalizing. Most cells of a table are like this. */
+export const isPlainNumber = (text) => /^-?[\d.,]+$/.test(text)
+
 /** Evens out what keyboards and spreadsheets vary: spaces, dashes, degree signs, primes, digits. */
 export const tidy = (text) =>
   text

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useApp } from '../../hooks/useApp'
@@ -11,7 +12,7 @@ import IconControl from '../IconControl'
 import Wrap from '../Wrap'
 
 /** The row stepper and "Mark aligned". The row starts where the site's last log left off. */
-export default function MarkBar({ siteId, reading }) {
+function MarkBar({ siteId, reading }) {
   const { activity } = useApp()
   const { t, format } = useText()
   const [lastLog = { row: 1 }] = useLogs(siteId).logs?.slice(-1) ?? []
@@ -42,3 +43,5 @@ export default function MarkBar({ siteId, reading }) {
     </Wrap>
   )
 }
+
+export default memo(MarkBar)

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useText } from '../../hooks/useText'
@@ -19,7 +20,7 @@ function Figure({ reading, name, otherwise = '–', tone }) {
 }
 
 /** The live figures. Each follows the reading itself, and renders only when its text changes. */
-export default function Readout({ reading, targetText }) {
+function Readout({ reading, targetText }) {
   const { t } = useText()
   const columns = [
     { name: 'measured', className: 'min-w-28 grow' },
@@ -37,3 +38,5 @@ export default function Readout({ reading, targetText }) {
     </View>
   )
 }
+
+export default memo(Readout)

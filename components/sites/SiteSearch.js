@@ -1,4 +1,4 @@
-import { memo, startTransition, useState } from 'react'
+import { memo } from 'react'
 import { TextInput, View } from 'react-native'
 import { useApp } from '../../hooks/useApp'
 import { useAttempt } from '../../hooks/useAttempt'
@@ -9,17 +9,10 @@ import colors from '../colors.json'
 import Icon from '../Icon'
 import IconControl from '../IconControl'
 
-function SiteSearch({ onQuery, order }) {
+function SiteSearch({ query, onQuery, order }) {
   const { settings } = useApp()
   const { t } = useText()
   const attempt = useAttempt()
-  const [query, setQuery] = useState('')
-
-  function changeQuery(text) {
-    setQuery(text)
-    startTransition(() => onQuery(text))
-  }
-
   return (
     <View className='gap-2'>
       <View className='flex-row items-center rounded-lg border border-edge bg-field pl-3'>
@@ -33,15 +26,11 @@ function SiteSearch({ onQuery, order }) {
           enterKeyHint='search'
           keyboardAppearance='dark'
           value={query}
-          onChangeText={changeQuery}
+          onChangeText={onQuery}
           className='min-h-12 min-w-0 flex-1 px-2 text-[1rem] text-ink'
         />
         {query !== '' && (
-          <IconControl
-            icon='close'
-            label={t('sites.clearSearch')}
-            onPress={() => changeQuery('')}
-          />
+          <IconControl icon='close' label={t('sites.clearSearch')} onPress={() => onQuery('')} />
         )}
       </View>
       {query === '' && (

@@ -1,10 +1,11 @@
+import { memo } from 'react'
 import { G } from 'react-native-svg'
 import { useApp } from '../../hooks/useApp'
 import { polar } from './geometry'
 import Lettering from './Lettering'
 
 /** `radial` rotates each letter by its bearing, so that on a rotating dial the top one is upright. */
-export default function CompassLetters({ radius, radial = false, ...props }) {
+function CompassLetters({ radius, radial = false, ...props }) {
   const { format } = useApp()
   return [0, 90, 180, 270].map((bearingDeg) => (
     <G
@@ -17,3 +18,5 @@ export default function CompassLetters({ radius, radial = false, ...props }) {
     </G>
   ))
 }
+
+export default memo(CompassLetters)
