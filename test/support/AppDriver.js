@@ -111,13 +111,25 @@ export class AppDriver {
     })
   }
 
+  /** Raw touch events are not auto-waited, and must not arrive before deferred content is painted. */
+  waitForIdleFrame() {
+    return this.page.evaluate(async () => {
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }))
+      await new Promise(requestAnimationFrame)
+      await new Promise(requestAnimationFrame)
+    })
+  }
+
   async getCenter(locator) {
+    await locator.waitFor()
+    await this.waitForIdleFrame()
     const { x, y, width, height } = await locator.boundingBox()
     return { x: x + width / 2, y: y + height / 2 }
   }
 
   /** Drags one finger from `start` by `offset`, with real touch events. */
   async dragFinger(start, offset) {
+    await this.waitForIdleFrame()
     await this.dispatchTouch('touchStart', start)
     for (let step = 1; step <= TOUCH_MOVE_COUNT; step++) {
       const fraction = step / TOUCH_MOVE_COUNT
