@@ -2,7 +2,6 @@ import { TextDecoder } from '@exodus/bytes/encoding.js'
 import { detect } from 'chardet'
 import Papa from 'papaparse'
 import { BYTES_PER_MB, MAX_SITES, MAX_TABLE_MB } from './limits.js'
-import { sum } from './math.js'
 import { readSiteRow } from './siteRow.js'
 import { readHeadings } from './tableHeadings.js'
 
@@ -38,11 +37,8 @@ function decimalMarkOf(rows, { columns: { latitude, longitude }, delimiter }) {
   return marks.size === 1 ? [...marks][0] : undefined
 }
 
-/** A site may be named "Total", so the row must also sum the latitudes of `previousSites`. */
-const isTotalRow = (site, previousSites) =>
-  TOTAL.test(site.name) &&
-  previousSites.length > 1 &&
-  Math.abs(site.latitude - sum(previousSites.map(({ latitude }) => latitude))) < 0.01
+/** A total row has no `mounting`. An exported site always has one, even if it is named "Total". */
+const isTotalRow = (site) => TOTAL.test(site.name) && !site.mounting
 
 /**
  * Sites from CSV or from rows pasted out of a spreadsheet. Each problem has an `error`, and the
@@ -73,7 +69,7 @@ export function parseSiteText(rawText) {
     const addProblem = (details) => table.problems.push({ row, ...details })
     if (cells.slice(header.cells.length).some(isFilled)) addProblem({ error: 'extraCells' })
     else if (problem) addProblem(problem)
-    else if (isTotalRow(site, table.sites)) addProblem({ error: 'totalRow' })
+    else if (isTotalRow(site)) addProblem({ error: 'totalRow' })
     else table.sites.push(site)
   }
   return table

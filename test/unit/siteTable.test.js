@@ -58,6 +58,14 @@ test('a row that sums the columns is not a site', () => {
   ])
 })
 
+test.each([
+  ['a single site', 'A,10,1,5\nTotal,10,1,5'],
+  ['a rejected row', 'A,10,1,5\nB,20,2,5\nC,30,3,invalid\nTotal,60,6,10'],
+  ['averaged coordinates', 'A,10,1,5\nB,20,3,5\nTotal,15,2,10'],
+])('a total row is not a site in a table with %s', (_, rows) => {
+  expect(parseSiteText(`name,lat,lon,kwp\n${rows}`).problems.at(-1)?.error).toBe('totalRow')
+})
+
 test('rejects a file over 2 MB', () => {
   expect(parseSiteTable(new Uint8Array(2 * 1024 * 1024 + 1)).problems).toEqual([
     { error: 'fileTooLarge', max: 2 },
