@@ -71,7 +71,7 @@ export default function LevelCalibrationScreen({ navigation }) {
           picture={<CalibrationPicture step={step} size={200} />}
           title={t(`level.step${step}`)}
         >
-          <View className='gap-2 self-stretch'>
+          <View className='gap-2'>
             <Bar label={title} share={progress} />
             <Caption className='text-center'>{needsTap ? t('level.noCompass') : status}</Caption>
           </View>

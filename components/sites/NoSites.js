@@ -15,7 +15,7 @@ export default function NoSites() {
 
   return failed ? (
     <EmptyState icon='alert-circle-outline' title={t('unreadable.all')} text={t('unreadable.hint')}>
-      <Button kind='main' className='self-stretch' label={t('retry')} onPress={upkeep.retry} />
+      <Button kind='main' label={t('retry')} onPress={upkeep.retry} />
     </EmptyState>
   ) : (
     <View testID='no-sites' className='grow gap-2 pb-2'>
