@@ -103,9 +103,13 @@ export class AppDriver {
     return (await this.readRecords('logs')).flatMap(({ logs }) => logs)
   }
 
-  async dispatchTouch(type, point) {
+  async sendCdpCommand(method, parameters) {
     this.cdpSession ??= await this.page.context().newCDPSession(this.page)
-    await this.cdpSession.send('Input.dispatchTouchEvent', {
+    return this.cdpSession.send(method, parameters)
+  }
+
+  dispatchTouch(type, point) {
+    return this.sendCdpCommand('Input.dispatchTouchEvent', {
       type,
       touchPoints: point ? [point] : [],
     })
