@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import AppProvider from './components/AppProvider'
 import colors from './components/colors.json'
 import Recovery from './components/Recovery'
+import ScreenProvider from './components/ScreenProvider'
 import Toasts from './components/Toasts'
 import CalculateAllScreen from './screens/CalculateAllScreen'
 import CompareScreen from './screens/CompareScreen'
@@ -30,6 +31,8 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 // From iOS 26 a swipe anywhere goes back, which would fight the sliders, the chart and the shadow dial.
 const OPTIONS = { headerShown: false, title: 'Noonmark', fullScreenGestureEnabled: false }
 
+const wrapScreen = ({ children }) => <ScreenProvider>{children}</ScreenProvider>
+
 export default function App({ services, ...navigationProps }) {
   return (
     <GestureHandlerRootView style={ROOT}>
@@ -38,7 +41,7 @@ export default function App({ services, ...navigationProps }) {
         <AppProvider services={services}>
           <ErrorBoundary FallbackComponent={Recovery}>
             <NavigationContainer theme={THEME} {...navigationProps}>
-              <Stack.Navigator screenOptions={OPTIONS}>
+              <Stack.Navigator screenOptions={OPTIONS} screenLayout={wrapScreen}>
                 <Stack.Screen name='Sites' component={SitesScreen} />
                 <Stack.Screen name='SiteForm' component={SiteFormScreen} />
                 <Stack.Screen name='SiteResult' component={SiteResultScreen} />

@@ -14,6 +14,7 @@ module.exports = {
   backgroundColor: colors.screen,
   icon: './assets/icon.png',
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   locales: Object.fromEntries(
     LANGUAGES.map((code) => [code, `./localization/${code}/permissions.json`])
   ),

@@ -10,9 +10,10 @@ body {
 
 /*
  * A covered screen keeps its layout, as it does on a phone. Under React Navigation's display: none,
- * FlashList would measure every row as 0 px and mount all of them.
+ * FlashList would measure every row as 0 px and mount all of them. With [style] last in the
+ * selector, Chromium would serialize every element's inline style to match it.
  */
-[aria-hidden='true'][style*='display: none'] {
+[style*='display: none'][aria-hidden='true'] {
   display: flex !important;
   content-visibility: hidden;
 }

@@ -7,7 +7,10 @@ const createNativeProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/*.test.js'],
   transform: {
-    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+    ],
   },
   transformIgnorePatterns: expoPatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`)

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react'
 
-/** Mounts `children` in a background render after the first paint. For content below the fold. */
-export default function Deferred({ children }) {
+/** Shows `fallback` in the first paint, then mounts `children` in a background render. */
+export default function Deferred({ fallback = null, children }) {
   const isMounted = useDeferredValue(true, false)
-  return isMounted ? children : null
+  return isMounted ? children : fallback
 }

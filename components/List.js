@@ -9,7 +9,7 @@ const CELL_STYLE = { paddingBottom: 8 }
 const FIXED_SCROLL_POSITION = { disabled: true }
 
 // The first paint has only these rows. A background render adds the others.
-const INITIAL_ROW_COUNT = 3
+export const INITIAL_ROW_COUNT = 3
 
 function ListCell({ ref, index, style, onLayout, children }) {
   const list = useFlashListContext()

@@ -1,3 +1,10 @@
-const { name, slug, version, userInterfaceStyle, backgroundColor } = require('../app.config')
+const {
+  name,
+  slug,
+  version,
+  userInterfaceStyle,
+  backgroundColor,
+  experiments,
+} = require('../app.config')
 
-module.exports = { name, slug, version, userInterfaceStyle, backgroundColor }
+module.exports = { name, slug, version, userInterfaceStyle, backgroundColor, experiments }

@@ -38,6 +38,6 @@ export function useSelection(records) {
     selection,
     toggle,
     clear,
-    select: (siteIds) => setChosen(new Set([...(chosen ?? []), ...siteIds])),
+    select: (siteIds) => setChosen((before) => new Set([...(before ?? []), ...siteIds])),
   }
 }

@@ -1,38 +1,52 @@
 import { useRef, useState } from 'react'
 import { findPosition } from '../store/position'
 import { roundTo } from '../utils/math'
-import { formTextsOf, isCoordinate, readForm, splitPair } from '../utils/siteForm'
+import { formTextsOf, isCoordinate, readForm, setFieldText, splitPair } from '../utils/siteForm'
 import { useApp } from './useApp'
 
 /** State of the site form: field texts, validation errors and the "Use my location" request. */
 export function useSiteForm(initialSite) {
   const { services, format } = useApp()
-  const decimalMark = format.decimalMark()
+  const [decimalMark] = useState(format.decimalMark)
   const [initialTexts] = useState(() => ({
     name: '',
     latitude: '',
     longitude: '',
     ...formTextsOf(initialSite, decimalMark),
   }))
-  const [texts, setTexts] = useState(initialTexts)
-  const [touched, setTouched] = useState({})
+  const [{ texts, touched }, setForm] = useState({ texts: initialTexts, touched: {} })
   const [gps, setGps] = useState({})
   const gpsRequestId = useRef(0)
   const inputs = useRef({})
-
-  const updateTexts = (changes) => setTexts((current) => ({ ...current, ...changes }))
   const { fields, problems } = readForm(splitPair(texts, decimalMark), decimalMark)
 
-  function changeField(name, text) {
-    if (!isCoordinate(name)) return updateTexts({ [name]: text })
-    // Invalidates a pending GPS request, so that a late fix cannot overwrite the typed text.
-    gpsRequestId.current++
-    // A failure notice stays, since removing it would move the field that is being edited.
-    setGps(({ failure }) => ({ failure }))
-    const nextTexts = { ...texts, [name]: text, locationSource: 'manual' }
-    // A pasted pair is split at once. One that is typed is split on blur.
-    const isKeystroke = Math.abs(text.length - texts[name].length) === 1
-    setTexts(isKeystroke ? nextTexts : splitPair(nextTexts, decimalMark))
+  // The handlers read the state only through updaters, which keeps them stable across renders.
+  const updateForm = (getChanges) => setForm((form) => ({ ...form, ...getChanges(form) }))
+
+  const handlers = {
+    registerInput(name, input) {
+      inputs.current[name] = input
+    },
+
+    changeField(name, text) {
+      updateForm((form) => ({ texts: setFieldText(form.texts, name, text, decimalMark) }))
+      if (!isCoordinate(name)) return
+      // Invalidates a pending GPS request, so that a late fix cannot overwrite the typed text.
+      gpsRequestId.current++
+      // A failure notice stays, since removing it would move the field that is being edited.
+      setGps(({ failure }) => ({ failure }))
+    },
+
+    blurField(name) {
+      updateForm((form) => {
+        const splitTexts = splitPair(form.texts, decimalMark)
+        const isEmpty = readForm(splitTexts, decimalMark).problems[name]?.error === 'empty'
+        return {
+          texts: splitTexts,
+          touched: isEmpty ? form.touched : { ...form.touched, [name]: true },
+        }
+      })
+    },
   }
 
   async function requestPosition() {
@@ -42,7 +56,9 @@ export function useSiteForm(initialSite) {
       const { latitude, longitude, accuracy } = await findPosition(services)
       if (gpsRequestId.current !== requestId) return
       const position = { latitude: roundTo(latitude, 6), longitude: roundTo(longitude, 6) }
-      updateTexts({ ...formTextsOf(position, decimalMark), locationSource: 'gps' })
+      updateForm((form) => ({
+        texts: { ...form.texts, ...formTextsOf(position, decimalMark), locationSource: 'gps' },
+      }))
       setGps({ accuracyM: accuracy })
     } catch (failure) {
       if (gpsRequestId.current === requestId) setGps({ failure })
@@ -54,24 +70,22 @@ export function useSiteForm(initialSite) {
     requestPosition,
     isChanged: Object.keys(texts).some((name) => texts[name] !== initialTexts[name]),
 
+    /** Returns the props of a FormControl. */
     getFieldProps: (name) => ({
-      ref: (input) => void (inputs.current[name] = input),
+      name,
+      handlers,
       value: texts[name],
-      onChange: (text) => changeField(name, text),
       error: (touched.all || touched[name]) && problems[name] && format.problem(problems[name]),
-      onBlur() {
-        setTexts((current) => splitPair(current, decimalMark))
-        if (problems[name]?.error !== 'empty') setTouched((names) => ({ ...names, [name]: true }))
-      },
     }),
 
     /** Returns the parsed fields, or null after showing the validation errors. */
     validateFields() {
-      setTouched({ all: true })
       const [firstInvalidName] = Object.keys(problems)
+      if (!firstInvalidName) return fields
+      updateForm(() => ({ touched: { all: true } }))
       // Focusing scrolls the field out from behind the keyboard.
       inputs.current[firstInvalidName]?.focus()
-      return firstInvalidName ? null : fields
+      return null
     },
   }
 }

@@ -1,24 +1,27 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useMemo } from 'react'
-import { useStore } from 'zustand'
 import { useApp } from './useApp'
+import { useScreenStore } from './useScreenStore'
 
-export const useSetting = (name) => useStore(useApp().settings, (settings) => settings[name])
+export const useSetting = (name) => useScreenStore(useApp().settings, (settings) => settings[name])
 
-export const useCalibration = () => useStore(useApp().level, ({ calibration }) => calibration)
+export const useCalibration = () => useScreenStore(useApp().level, (state) => state.calibration)
 
 /** Undefined once the site is deleted. */
-export const useRecord = (siteId) => useStore(useApp().sites, ({ records }) => records.get(siteId))
+export const useRecord = (siteId) =>
+  useScreenStore(useApp().sites, ({ records }) => records.get(siteId))
+
+export const useRecordsById = () => useScreenStore(useApp().sites, (state) => state.records)
 
 export function useRecords() {
-  const records = useStore(useApp().sites, (state) => state.records)
-  return useMemo(() => [...records.values()], [records])
+  const recordsById = useRecordsById()
+  return useMemo(() => [...recordsById.values()], [recordsById])
 }
 
 /** A site's logs, loaded on demand. `logs` is null while loading, and when `failed` is true. */
 export function useLogs(siteId) {
   const store = useApp().logs
-  const state = useStore(store)
+  const state = useScreenStore(store, (logsState) => logsState)
   const isLoaded = state.siteId === siteId
   useFocusEffect(
     useCallback(() => {

@@ -1,11 +1,12 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import Bar from '../components/Bar'
 import Button from '../components/Button'
 import Caption from '../components/Caption'
 import Surface from '../components/Surface'
 import FactRow from '../components/FactRow'
-import List from '../components/List'
+import DeferredList from '../components/DeferredList'
 import Notice from '../components/Notice'
 import Screen from '../components/Screen'
 import { useApp } from '../hooks/useApp'
@@ -24,9 +25,13 @@ export default function CalculateAllScreen({ navigation }) {
   useEffect(() => (running ? services.system.keepAwake('batch') : undefined), [running, services])
 
   const calculated = records.filter(({ result }) => isFresh(result))
+  const withoutClimate = useStore(
+    climates,
+    useShallow(() => calculated.filter(({ site }) => !climates.has(site)))
+  )
   const missing = {
     results: records.filter(({ result }) => !isFresh(result)),
-    climates: calculated.filter(({ site }) => !climates.has(site)),
+    climates: withoutClimate,
   }
   const ready = {
     results: calculated.length,
@@ -65,7 +70,7 @@ export default function CalculateAllScreen({ navigation }) {
 
   return (
     <Screen list title={t('batch.title')} footer={renderFooter()}>
-      <List
+      <DeferredList
         data={failed}
         keyExtractor={({ site }) => site.id}
         header={

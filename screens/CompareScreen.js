@@ -1,24 +1,23 @@
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
 import AppText from '../components/AppText'
 import Button from '../components/Button'
 import Caption from '../components/Caption'
 import Choice from '../components/Choice'
 import { useExportSites } from '../components/documents/useExports'
 import IconControl from '../components/IconControl'
-import List from '../components/List'
+import DeferredList from '../components/DeferredList'
 import Notice from '../components/Notice'
 import Screen from '../components/Screen'
 import RankedSite from '../components/sites/RankedSite'
-import { useApp } from '../hooks/useApp'
+import { useRecordsById } from '../hooks/useStored'
 import { useText } from '../hooks/useText'
 import { MEASURES, rankSites } from '../solar/ranking'
 
 export default function CompareScreen({ navigation, route }) {
   const { t, format } = useText()
   const { siteIds } = route.params
-  const recordsById = useStore(useApp().sites, (state) => state.records)
+  const recordsById = useRecordsById()
   const [measure, setMeasure] = useState('perKwp')
 
   const records = useMemo(
@@ -40,7 +39,7 @@ export default function CompareScreen({ navigation, route }) {
         <IconControl icon='share-outline' label={t('data.exportSites')} onPress={exportSites} />
       }
     >
-      <List
+      <DeferredList
         data={[...ranked, ...uncounted.map((record) => ({ record }))]}
         keyExtractor={({ record }) => record.site.id}
         header={

@@ -6,7 +6,7 @@ import { useSiteReport } from '../components/documents/useSiteReport'
 import EmptyState from '../components/EmptyState'
 import LogRow from '../components/history/LogRow'
 import RowCard from '../components/history/RowCard'
-import List from '../components/List'
+import DeferredList from '../components/DeferredList'
 import Notice from '../components/Notice'
 import Screen from '../components/Screen'
 import UnreadableNotice from '../components/sites/UnreadableNotice'
@@ -61,7 +61,7 @@ function HistoryScreen({ record }) {
         )
       }
     >
-      <List
+      <DeferredList
         data={items}
         keyExtractor={(item) => item.id ?? String(item.row)}
         getItemType={(item) => (item.id ? 'log' : 'row')}

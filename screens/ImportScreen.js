@@ -7,15 +7,17 @@ import Screen from '../components/Screen'
 import ImportPreview from '../components/sites/ImportPreview'
 import TableProblem from '../components/sites/TableProblem'
 import { useBusy } from '../hooks/useBusy'
+import { usePastedTable } from '../hooks/usePastedTable'
 import { usePickFile } from '../hooks/usePickFile'
 import { useText } from '../hooks/useText'
 import { MAX_TABLE_MB } from '../utils/limits'
-import { parseSiteTable, parseSiteText } from '../utils/siteTable'
+import { parseSiteTable } from '../utils/siteTable'
 
 export default function ImportScreen() {
   const { t } = useText()
   const pickFile = usePickFile(MAX_TABLE_MB)
   const [pasted, setPasted] = useState('')
+  const getPastedTable = usePastedTable(pasted)
   const [table, setTable] = useState(null)
   const refusal = table?.sites.length === 0 && table.problems.length === 1 && table.problems[0]
 
@@ -40,7 +42,7 @@ export default function ImportScreen() {
               <Button
                 kind='main'
                 label={t('import.preview')}
-                onPress={() => setTable(parseSiteText(pasted))}
+                onPress={() => setTable(getPastedTable())}
               />
             )
           }

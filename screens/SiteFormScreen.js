@@ -1,11 +1,12 @@
 import { Keyboard } from 'react-native'
 import Button from '../components/Button'
-import Choice from '../components/Choice'
+import Deferred from '../components/Deferred'
 import DiscardGuard from '../components/DiscardGuard'
-import Field from '../components/Field'
 import Screen from '../components/Screen'
 import CoordinateField from '../components/sites/CoordinateField'
+import FormControl from '../components/sites/FormControl'
 import LocateButton from '../components/sites/LocateButton'
+import MountingChoice from '../components/sites/MountingChoice'
 import { useApp } from '../hooks/useApp'
 import { useAttempt } from '../hooks/useAttempt'
 import { useBusy } from '../hooks/useBusy'
@@ -13,7 +14,6 @@ import { useSiteForm } from '../hooks/useSiteForm'
 import { useText } from '../hooks/useText'
 import { isFresh } from '../solar/result'
 import { siteDefaults } from '../store/siteRecord'
-import { MOUNTINGS } from '../utils/siteFields'
 
 export default function SiteFormScreen({ navigation, route }) {
   const { sites, settings, results } = useApp()
@@ -21,9 +21,8 @@ export default function SiteFormScreen({ navigation, route }) {
   const attempt = useAttempt()
   const editedId = route.params?.siteId
   const form = useSiteForm(sites.get(editedId)?.site ?? siteDefaults(settings.getState()))
-  const { value: mounting, onChange: setMounting } = form.getFieldProps('mounting')
 
-  async function store(fields) {
+  async function saveSite(fields) {
     if (editedId) await sites.edit(editedId, fields)
     const [siteId] = editedId ? [editedId] : await sites.add([fields])
     if (!isFresh(sites.get(siteId).result)) results.calculate(siteId)
@@ -34,7 +33,7 @@ export default function SiteFormScreen({ navigation, route }) {
 
   const [save, saving] = useBusy(() => {
     const fields = form.validateFields()
-    return fields && attempt(store(fields))
+    return fields && attempt(saveSite(fields))
   })
 
   return (
@@ -42,31 +41,28 @@ export default function SiteFormScreen({ navigation, route }) {
       title={t(editedId ? 'form.editTitle' : 'sites.add')}
       footer={<Button kind='main' label={t('form.save')} busy={saving} onPress={save} />}
     >
-      <Field label={t('form.name')} autoFocus={!editedId} {...form.getFieldProps('name')} />
+      <FormControl label={t('form.name')} autoFocus={!editedId} {...form.getFieldProps('name')} />
       <LocateButton gps={form.gps} onPress={form.requestPosition} />
-      <CoordinateField
+      <FormControl
+        as={CoordinateField}
         axis='latitude'
         note={t('form.pasteNote')}
         {...form.getFieldProps('latitude')}
       />
-      <CoordinateField axis='longitude' {...form.getFieldProps('longitude')} />
-      <Field
-        label={t('form.peakPower')}
-        inputMode='decimal'
-        {...form.getFieldProps('peakPowerKw')}
-      />
-      <Field
-        label={t('form.losses')}
-        inputMode='decimal'
-        {...form.getFieldProps('systemLossPct')}
-      />
-      <Choice
-        captioned
-        label={t('form.mounting')}
-        options={MOUNTINGS.map((value) => ({ value, text: t(`mounting.${value}`) }))}
-        value={mounting}
-        onChange={setMounting}
-      />
+      <FormControl as={CoordinateField} axis='longitude' {...form.getFieldProps('longitude')} />
+      <Deferred>
+        <FormControl
+          label={t('form.peakPower')}
+          inputMode='decimal'
+          {...form.getFieldProps('peakPowerKw')}
+        />
+        <FormControl
+          label={t('form.losses')}
+          inputMode='decimal'
+          {...form.getFieldProps('systemLossPct')}
+        />
+        <FormControl as={MountingChoice} {...form.getFieldProps('mounting')} />
+      </Deferred>
       <DiscardGuard active={form.isChanged} />
     </Screen>
   )

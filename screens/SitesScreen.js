@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState } from 'react'
-import { Text, View } from 'react-native'
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
 import IconControl from '../components/IconControl'
@@ -7,10 +6,13 @@ import List from '../components/List'
 import Screen from '../components/Screen'
 import DeleteSitesDialog from '../components/sites/DeleteSitesDialog'
 import NoSites from '../components/sites/NoSites'
+import SelectionFooter from '../components/sites/SelectionFooter'
 import SiteRow from '../components/sites/SiteRow'
+import SitesActions from '../components/sites/SitesActions'
 import SiteSearch from '../components/sites/SiteSearch'
+import SitesFooter from '../components/sites/SitesFooter'
 import UnreadableNotice from '../components/sites/UnreadableNotice'
-import Wrap from '../components/Wrap'
+import Wordmark from '../components/sites/Wordmark'
 import { useSelection } from '../hooks/useSelection'
 import { useRecords, useSetting } from '../hooks/useStored'
 import { useText } from '../hooks/useText'
@@ -52,65 +54,17 @@ export default function SitesScreen({ navigation }) {
     [selection, openSite, toggle, confirmDelete]
   )
 
+  const compareSites = (siteIds) => navigation.navigate('Compare', { siteIds })
+
   const browsing = {
-    start: (
-      <Text
-        role='heading'
-        aria-level={1}
-        allowFontScaling={false}
-        className='pl-3 font-[Baumans] text-[30px] text-ink'
-      >
-        Noonmark
-      </Text>
-    ),
-    actions: (
-      <>
-        {records.length > 0 && (
-          <IconControl
-            icon='download-outline'
-            label={t('import.title')}
-            onPress={() => navigation.navigate('Import')}
-          />
-        )}
-        {records.length > 1 && (
-          <IconControl
-            icon='checkmark-circle-outline'
-            label={t('sites.select')}
-            onPress={() => select([])}
-          />
-        )}
-        <IconControl
-          icon='settings-outline'
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </>
-    ),
+    start: <Wordmark />,
+    actions: <SitesActions siteCount={records.length} onStartSelection={() => select([])} />,
     footer: records.length > 0 && (
-      <View className='flex-row items-center gap-2'>
-        <View className='flex-1'>
-          {records.length > 1 && (
-            <Wrap>
-              <Button
-                label={t('compare.title')}
-                disabled={matches.length === 0}
-                onPress={() => navigation.navigate('Compare', { siteIds: getMatchIds() })}
-              />
-              <Button
-                label={t('batch.title')}
-                onPress={() => navigation.navigate('CalculateAll')}
-              />
-            </Wrap>
-          )}
-        </View>
-        <IconControl
-          icon='add'
-          tone='screen'
-          className='h-14 w-14 bg-go'
-          label={t('sites.add')}
-          onPress={() => navigation.navigate('SiteForm')}
-        />
-      </View>
+      <SitesFooter
+        siteCount={records.length}
+        canCompare={matches.length > 0}
+        onCompare={() => compareSites(getMatchIds())}
+      />
     ),
   }
 
@@ -121,21 +75,11 @@ export default function SitesScreen({ navigation }) {
       <Button kind='quiet' label={t('sites.selectAll')} onPress={() => select(getMatchIds())} />
     ),
     footer: (
-      <Wrap>
-        <Button
-          icon='stats-chart'
-          label={t('compare.title')}
-          disabled={selection.size === 0}
-          onPress={() => navigation.navigate('Compare', { siteIds: [...selection] })}
-        />
-        <Button
-          kind='danger'
-          icon='trash'
-          label={t('delete')}
-          disabled={selection.size === 0}
-          onPress={() => setDeleting([...selection])}
-        />
-      </Wrap>
+      <SelectionFooter
+        isEmpty={selection.size === 0}
+        onCompare={() => compareSites([...selection])}
+        onDelete={() => setDeleting([...selection])}
+      />
     ),
   }
 

@@ -28,6 +28,14 @@ export function splitPair(texts, mark) {
   return pair ? { ...texts, ...formTextsOf(pair, mark) } : texts
 }
 
+/** Returns `texts` with one field changed. A pasted pair is split at once, and a typed one on blur. */
+export function setFieldText(texts, name, text, mark) {
+  if (!isCoordinate(name)) return { ...texts, [name]: text }
+  const nextTexts = { ...texts, [name]: text, locationSource: 'manual' }
+  const isKeystroke = Math.abs(text.length - texts[name].length) === 1
+  return isKeystroke ? nextTexts : splitPair(nextTexts, mark)
+}
+
 export function readForm(texts, mark) {
   const fields = { ...texts }
   const problems = {}

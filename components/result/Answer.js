@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import AppText from '../AppText'
 import Caption from '../Caption'
+import Deferred from '../Deferred'
 
 /** `suffix` follows `value` in smaller type, so that "248° WSW" fits one line on a small phone. */
 export default function Answer({ label, value, suffix, detail, picture }) {
@@ -14,7 +15,9 @@ export default function Answer({ label, value, suffix, detail, picture }) {
         </AppText>
         {detail && <Caption>{detail}</Caption>}
       </View>
-      {picture}
+      <View className='h-[92px] w-[92px]'>
+        <Deferred>{picture}</Deferred>
+      </View>
     </View>
   )
 }

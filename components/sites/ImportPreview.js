@@ -9,7 +9,7 @@ import { sameInputs } from '../../solar/result'
 import { siteDefaults } from '../../store/siteRecord'
 import Button from '../Button'
 import IconControl from '../IconControl'
-import List from '../List'
+import DeferredList from '../DeferredList'
 import Notice from '../Notice'
 import Screen from '../Screen'
 import ImportedSite from './ImportedSite'
@@ -70,7 +70,7 @@ export default function ImportPreview({ table, onBack }) {
         />
       }
     >
-      <List
+      <DeferredList
         data={[...table.problems, ...rows]}
         header={usesDefaults ? <Notice text={t('import.defaults')} /> : null}
         renderItem={({ item }) =>

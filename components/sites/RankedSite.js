@@ -39,8 +39,8 @@ function RankedSite({ record, figure, share }) {
       </View>
       {figure && <Bar share={share} />}
       <View className='flex-row flex-wrap justify-between gap-x-3'>
-        {details.map((detail) => (
-          <Caption key={detail} className='shrink'>
+        {details.map((detail, index) => (
+          <Caption key={index} className='shrink'>
             {detail}
           </Caption>
         ))}

@@ -18,8 +18,9 @@ function RowContent() {
   return (
     <Pressable
       testID='site-row'
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={selected}
+      role='button'
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
       accessibilityActions={[{ name: 'delete', label: t('delete') }]}
       onAccessibilityAction={onDelete}
       onPress={() => !isSwiped && onPress(siteId)}
