@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import AppProvider from './components/AppProvider'
 import colors from './components/colors.json'
 import Recovery from './components/Recovery'
-import ScreenProvider from './components/ScreenProvider'
+import ScreenLayout from './components/ScreenLayout'
 import Toasts from './components/Toasts'
 import CalculateAllScreen from './screens/CalculateAllScreen'
 import CompareScreen from './screens/CompareScreen'
@@ -31,7 +31,7 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 // From iOS 26 a swipe anywhere goes back, which would fight the sliders, the chart and the shadow dial.
 const OPTIONS = { headerShown: false, title: 'Noonmark', fullScreenGestureEnabled: false }
 
-const wrapScreen = ({ children }) => <ScreenProvider>{children}</ScreenProvider>
+const wrapScreen = ({ children }) => <ScreenLayout>{children}</ScreenLayout>
 
 export default function App({ services, ...navigationProps }) {
   return (

@@ -1,7 +1,9 @@
+import { useRef } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useApp } from '../hooks/useApp'
 import Header from './Header'
+import ScrollContext from './ScrollContext'
 
 const FILL = { flex: 1 }
 
@@ -12,6 +14,7 @@ const FILL = { flex: 1 }
 export default function Screen({ pinned, footer, list, children, ...header }) {
   const { noteTouch } = useApp().activity
   const { top, bottom } = useSafeAreaInsets()
+  const scrollViewRef = useRef(null)
   return (
     <KeyboardAvoidingView behavior='padding' style={FILL}>
       <View
@@ -26,12 +29,13 @@ export default function Screen({ pinned, footer, list, children, ...header }) {
           children
         ) : (
           <ScrollView
+            ref={scrollViewRef}
             testID='screen-content'
             tabIndex={0}
             keyboardShouldPersistTaps='handled'
             contentContainerClassName={`grow gap-2 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
           >
-            {children}
+            <ScrollContext value={scrollViewRef}>{children}</ScrollContext>
           </ScrollView>
         )}
         {footer && <View className='gap-2 px-4 pb-3 pt-2'>{footer}</View>}

@@ -9,7 +9,7 @@ function Message({ kind, text }) {
   const { system } = useApp().services
   useEffect(() => void system.announce(text), [system, text])
   return (
-    <View className='pointer-events-none w-full max-w-[480px] px-4'>
+    <View className='pointer-events-none w-full max-w-[600px] px-4'>
       <Notice kind={kind} text={text} />
     </View>
   )

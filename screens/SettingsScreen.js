@@ -3,18 +3,17 @@ import Caption from '../components/Caption'
 import Surface from '../components/Surface'
 import Choice from '../components/Choice'
 import Deferred from '../components/Deferred'
+import DeferredLanguage from '../components/DeferredLanguage'
 import Screen from '../components/Screen'
+import AlignmentSettings from '../components/settings/AlignmentSettings'
 import DataActions from '../components/settings/DataActions'
 import LevelSetting from '../components/settings/LevelSetting'
-import NumberSetting from '../components/settings/NumberSetting'
-import ToleranceSetting from '../components/settings/ToleranceSetting'
+import NewSiteSettings from '../components/settings/NewSiteSettings'
 import { useApp } from '../hooks/useApp'
 import { useAttempt } from '../hooks/useAttempt'
 import { useSetting } from '../hooks/useStored'
 import { useText } from '../hooks/useText'
 import { TEXTS } from '../localization/i18n'
-import { AZIMUTH_TOLERANCE, TILT_TOLERANCE } from '../store/format'
-import { SITE_FIELDS } from '../utils/siteFields'
 
 export default function SettingsScreen() {
   const { settings, services } = useApp()
@@ -28,32 +27,14 @@ export default function SettingsScreen() {
 
   return (
     <Screen title={t('settings.title')}>
-      <Surface title={t('settings.alignment')}>
-        <ToleranceSetting
-          name='tiltToleranceDeg'
-          label={t('settings.tiltTolerance')}
-          limits={TILT_TOLERANCE}
-        />
-        <ToleranceSetting
-          name='azimuthToleranceDeg'
-          label={t('settings.azimuthTolerance')}
-          limits={AZIMUTH_TOLERANCE}
-        />
-      </Surface>
-      <Surface title={t('settings.newSites')}>
-        <NumberSetting
-          name='defaultPeakPowerKw'
-          label={t('settings.peakPower')}
-          parse={SITE_FIELDS.peakPowerKw}
-        />
-        <NumberSetting
-          name='defaultLossPct'
-          label={t('settings.losses')}
-          parse={SITE_FIELDS.systemLossPct}
-        />
-      </Surface>
+      <DeferredLanguage>
+        <AlignmentSettings />
+        <NewSiteSettings />
+        <Deferred>
+          <DataActions />
+        </Deferred>
+      </DeferredLanguage>
       <Deferred>
-        <DataActions />
         <Surface title={t('about.title')}>
           <AppText tone='muted'>{t('about.source')}</AppText>
           <AppText tone='muted'>{t('about.privacy')}</AppText>

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale'
-import { memo, useCallback, useMemo } from 'react'
+import { useCallback, useMemo } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useText } from '../../hooks/useText'
@@ -15,18 +15,25 @@ import Legend from './Legend'
 const LETTER_MARGIN = 18
 const MARKER_CLASSES = 'h-4 w-4 rounded-full border-2 border-screen bg-go'
 
-const ChartLegend = memo(function ChartLegend() {
+function ChartLegend() {
   const { t, format } = useText()
-  const items = [
+  const markers = [
     { text: t('roof.title'), mark: <View className={MARKER_CLASSES} /> },
     { text: t('roof.best'), mark: <Icon name='add-circle' tone='sun' size={16} /> },
-    ...RING_PERCENTS.map((percent) => ({
-      text: format.percent(percent),
-      color: colorOfPercent(percent),
-    })),
   ]
-  return <Legend items={items} />
-})
+  const rings = RING_PERCENTS.map((percent) => ({
+    text: format.percent(percent),
+    color: colorOfPercent(percent),
+  }))
+  return (
+    <View className='min-h-5 flex-row flex-wrap justify-center gap-x-2'>
+      <Deferred>
+        <Legend items={markers} />
+        <Legend items={rings} />
+      </Deferred>
+    </View>
+  )
+}
 
 function RoofMarker({ roof, dragStore, radiusScale }) {
   const { tiltDeg, azimuthDeg } = useStore(dragStore, (state) => state.plane) ?? roof

@@ -15,8 +15,7 @@ function SiteSearch({ query, onQuery, order }) {
   const attempt = useAttempt()
   return (
     <View className='gap-2'>
-      <View className='flex-row items-center rounded-lg border border-edge bg-field pl-3'>
-        <Icon name='search' tone='muted' size={20} />
+      <View className='justify-center'>
         <TextInput
           role='searchbox'
           aria-label={t('sites.search')}
@@ -27,10 +26,18 @@ function SiteSearch({ query, onQuery, order }) {
           keyboardAppearance='dark'
           value={query}
           onChangeText={onQuery}
-          className='min-h-12 min-w-0 flex-1 px-2 text-[1rem] text-ink'
+          className='min-h-12 rounded-lg border border-edge bg-field pl-10 pr-12 text-[1rem] text-ink'
         />
+        <View className='pointer-events-none absolute left-3'>
+          <Icon name='search' tone='muted' size={20} />
+        </View>
         {query !== '' && (
-          <IconControl icon='close' label={t('sites.clearSearch')} onPress={() => onQuery('')} />
+          <IconControl
+            className='absolute right-0'
+            icon='close'
+            label={t('sites.clearSearch')}
+            onPress={() => onQuery('')}
+          />
         )}
       </View>
       {query === '' && (

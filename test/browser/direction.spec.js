@@ -96,3 +96,11 @@ test('Sun shadow says when to return while the sun is too high', async ({ app })
   await app.tapControl('Sun shadow', 'radio')
   await expect(app.getText(/^Come back at 12:5\d\.$/)).toBeVisible()
 })
+
+test('the open Sun shadow screen follows the clock', async ({ app }) => {
+  await openDirectionScreen(app)
+  await app.tapControl('Sun shadow', 'radio')
+  await app.getText('Drag a line onto the shadow').waitFor()
+  await app.setPhone(getClockShift('2027-01-07T11:00Z'))
+  await expect(app.getText('The sun is too high')).toBeVisible()
+})

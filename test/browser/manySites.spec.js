@@ -51,6 +51,17 @@ test('a pasted row identical to a saved site is not added', async ({ app }) => {
   await expect.poll(() => app.getRowTitles()).toEqual(['Barn', 'Paris workshop'])
 })
 
+test('the preview follows an edit of the pasted rows', async ({ app }) => {
+  await app.launch()
+  await app.tapControl('Import')
+  await app.fillField('Or paste rows, with their headings', 'Name,Lat,Lon\nBarn,50,3')
+  await app.tapControl('Preview')
+  await app.tapControl('Back')
+  await app.fillField('Or paste rows, with their headings', 'Name,Lat,Lon\nShed,50,3')
+  await app.tapControl('Preview')
+  await expect(app.getText('Shed')).toBeVisible()
+})
+
 test('Calculate all lists failures and retries them', async ({ app }) => {
   await app.launch({ sites: [PARIS, SYDNEY], withResults: false, controls: { online: false } })
   await app.tapControl('Calculate all')

@@ -88,6 +88,11 @@ test.describe('offline, with a stored climate', () => {
     await expect(app.getText('Target: seasonal tilt')).toBeVisible()
   })
 
+  test('opening Frame scrolls its figures into view', async ({ app }) => {
+    await app.tapControl('Frame')
+    await expect(app.getText('Gap between rows')).toBeInViewport()
+  })
+
   test('Frame converts its height to inches', async ({ app }) => {
     await getTiltField(app).fill('30')
     await app.tapControl('Frame')

@@ -49,3 +49,9 @@ test('the chosen language persists across a restart', async ({ app, page }) => {
   await page.reload()
   await expect(app.getText('48,8500° N, 2,3500° O')).toBeVisible()
 })
+
+test('a change of language reaches the covered sites list', async ({ app }) => {
+  await app.tapControl('Deutsch', 'radio')
+  await app.tapControl('Zurück')
+  await expect(app.getText('48,8500° N, 2,3500° O')).toBeVisible()
+})

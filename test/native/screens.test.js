@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import App from '../../App'
 import * as InstrumentCardModule from '../../components/align/InstrumentCard'
+import * as FieldModule from '../../components/Field'
 import * as ResultFiguresModule from '../../components/result/ResultFigures'
 import * as ScreenModule from '../../components/Screen'
 import { isSiteKey, ownerOf } from '../../store/format'
@@ -84,6 +85,20 @@ test('a screen reader can delete a site without swiping', async () => {
     nativeEvent: { actionName: 'delete' },
   })
   expect(screen.getByText('Delete “Paris workshop”?')).toBeOnTheScreen()
+})
+
+test('a screen reader is told that a row is selected', async () => {
+  await renderScreen('Sites')
+  fireEvent(screen.getByTestId('site-row'), 'longPress')
+  expect(screen.getByTestId('site-row')).toBeSelected()
+})
+
+test('a keystroke in the site form re-renders only its own field', async () => {
+  const renderField = jest.spyOn(FieldModule, 'default')
+  await renderScreen('SiteForm')
+  renderField.mockClear()
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Barn')
+  expect(renderField.mock.calls.map(([props]) => props.label)).toEqual(['Name'])
 })
 
 test('a sensor sample re-renders neither the screen nor the instrument card', async () => {

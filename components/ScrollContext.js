@@ -1,0 +1,4 @@
+import { createContext } from 'react'
+
+/** A ref to the ScrollView of the enclosing Screen. */
+export default createContext(null)
