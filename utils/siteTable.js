@@ -38,7 +38,10 @@ function decimalMarkOf(rows, { columns: { latitude, longitude }, delimiter }) {
 }
 
 /** A total row has no `mounting`. An exported site always has one, even if it is named "Total". */
-const isTotalRow = (site) => TOTAL.test(site.name) && !site.mounting
+function isTotalRow(cells, columns, site) {
+  const name = site?.name ?? cells[columns.name.index] ?? ''
+  return TOTAL.test(name.trim()) && !site?.mounting
+}
 
 /**
  * Sites from CSV or from rows pasted out of a spreadsheet. Each problem has an `error`, and the
@@ -68,8 +71,8 @@ export function parseSiteText(rawText) {
     const { site, problem } = readSiteRow(cells, header.columns, decimalMark)
     const addProblem = (details) => table.problems.push({ row, ...details })
     if (cells.slice(header.cells.length).some(isFilled)) addProblem({ error: 'extraCells' })
+    else if (isTotalRow(cells, header.columns, site)) addProblem({ error: 'totalRow' })
     else if (problem) addProblem(problem)
-    else if (isTotalRow(site)) addProblem({ error: 'totalRow' })
     else table.sites.push(site)
   }
   return table

@@ -81,3 +81,8 @@ describe.each(['utf8', 'latin1'])('in %s', (encoding) => {
     }
   )
 })
+
+test('a total row without coordinates is reported as a total', () => {
+  const { problems } = parseSiteText('Name;Lat;Lon;kWp\nBarn;50;3;9\nSumme;;;9')
+  expect(problems).toEqual([{ row: 3, error: 'totalRow' }])
+})
