@@ -1,37 +1,23 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useSyncExternalStore } from 'react'
-import { useApp } from './useApp'
-
-export const UNFOCUSED_UPDATE_DELAY_MS = 250
 
 /**
- * Like zustand's `useStore`, but throttled while another screen covers this one, so that a store
- * update renders the focused screen first. Regaining focus flushes the pending update.
+ * Like zustand's `useStore`, but paused while another screen covers this one. It catches up on
+ * 'focus', or on 'transitionStart' when a back swipe reveals the screen before it has focus.
  */
 export function useScreenStore(store, selector) {
   const navigation = useNavigation()
-  const { clock } = useApp().services
 
   const subscribe = useCallback(
     (onChange) => {
-      let cancelTimer = null
-      function flushUpdate() {
-        cancelTimer?.()
-        cancelTimer = null
-        onChange()
-      }
-      const removeFocusListener = navigation.addListener('focus', flushUpdate)
-      const unsubscribe = store.subscribe(() => {
-        if (navigation.isFocused()) flushUpdate()
-        else if (!cancelTimer) cancelTimer = clock.after(UNFOCUSED_UPDATE_DELAY_MS, flushUpdate)
-      })
-      return () => {
-        cancelTimer?.()
-        removeFocusListener()
-        unsubscribe()
-      }
+      const cleanups = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+        navigation.addListener('transitionStart', onChange),
+      ]
+      return () => cleanups.forEach((cleanUp) => cleanUp())
     },
-    [store, navigation, clock]
+    [store, navigation]
   )
 
   return useSyncExternalStore(subscribe, () => selector(store.getState()))

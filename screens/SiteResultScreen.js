@@ -73,17 +73,17 @@ function SiteResultScreen({ navigation, record }) {
       {result && <ResultFigures result={result} />}
       {result?.optimalTiltDeg < NEARLY_FLAT_DEG && <Notice text={t('result.nearlyFlat')} />}
       <TargetNotice record={record} />
-      {!hasBest && !busy && <OwnTarget site={site} />}
-      <Wrap>
-        <Button
-          icon='refresh'
-          label={t(result || failure ? 'result.recalculate' : 'result.calculate')}
-          disabled={busy}
-          onPress={() => results.calculate(site.id)}
-        />
-        <Button icon='create-outline' label={t('result.edit')} onPress={open('SiteForm')} />
-      </Wrap>
       <Deferred>
+        {!hasBest && !busy && <OwnTarget site={site} />}
+        <Wrap>
+          <Button
+            icon='refresh'
+            label={t(result || failure ? 'result.recalculate' : 'result.calculate')}
+            disabled={busy}
+            onPress={() => results.calculate(site.id)}
+          />
+          <Button icon='create-outline' label={t('result.edit')} onPress={open('SiteForm')} />
+        </Wrap>
         <SiteLinks record={record} />
       </Deferred>
     </Screen>

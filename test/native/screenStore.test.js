@@ -1,11 +1,9 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { act, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Text } from 'react-native'
 import { createStore } from 'zustand/vanilla'
-import { NoonmarkContext } from '../../hooks/useApp'
-import { UNFOCUSED_UPDATE_DELAY_MS, useScreenStore } from '../../hooks/useScreenStore'
-import { clock } from '../../services/clock'
+import { useScreenStore } from '../../hooks/useScreenStore'
 
 jest.useFakeTimers()
 
@@ -22,30 +20,28 @@ const getScreenText = (name) => screen.getByTestId(name, { includeHiddenElements
 beforeEach(() => {
   store.setState({ text: 'old' })
   render(
-    <NoonmarkContext value={{ services: { clock } }}>
-      <NavigationContainer ref={navigation}>
-        <Stack.Navigator>
-          <Stack.Screen name='Unfocused' component={TextScreen} />
-          <Stack.Screen name='Focused' component={TextScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </NoonmarkContext>
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name='Unfocused' component={TextScreen} />
+        <Stack.Screen name='Focused' component={TextScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
   )
   act(() => navigation.navigate('Focused'))
   act(() => store.setState({ text: 'new' }))
 })
 
-test('only the focused screen renders a store update immediately', () => {
+test('only the focused screen renders a store update', () => {
   expect(getScreenText('Focused')).toHaveTextContent('new')
   expect(getScreenText('Unfocused')).toHaveTextContent('old')
 })
 
-test('an unfocused screen renders the update after the delay', () => {
-  act(() => jest.advanceTimersByTime(UNFOCUSED_UPDATE_DELAY_MS))
+test('an unfocused screen catches up when a back swipe reveals it', () => {
+  fireEvent(getScreenText('Unfocused'), 'willAppear')
   expect(getScreenText('Unfocused')).toHaveTextContent('new')
 })
 
-test('regaining focus flushes the pending update', () => {
+test('a screen catches up when it regains focus', () => {
   act(() => navigation.goBack())
   expect(getScreenText('Unfocused')).toHaveTextContent('new')
 })
