@@ -38,10 +38,11 @@ function decimalMarkOf(rows, { columns: { latitude, longitude }, delimiter }) {
 }
 
 /** A total row has no `mounting`. An exported site always has one, even if it is named "Total". */
-function isTotalRow(cells, columns, site) {
-  const name = site?.name ?? cells[columns.name.index] ?? ''
-  return TOTAL.test(name.trim()) && !site?.mounting
-}
+const isTotalRow = (site) => site && TOTAL.test(site.name) && !site.mounting
+
+/** Returns the fields that `isTotalRow` needs, from a row whose other cells may be invalid. */
+const readNameAndMounting = (cells, { name, mounting }) =>
+  readSiteRow(cells, mounting ? { name, mounting } : { name }).site
 
 /**
  * Sites from CSV or from rows pasted out of a spreadsheet. Each problem has an `error`, and the
@@ -69,9 +70,10 @@ export function parseSiteText(rawText) {
   const table = { sites: [], problems: [] }
   for (const { cells, row } of rows) {
     const { site, problem } = readSiteRow(cells, header.columns, decimalMark)
+    const isTotal = isTotalRow(site ?? readNameAndMounting(cells, header.columns))
     const addProblem = (details) => table.problems.push({ row, ...details })
     if (cells.slice(header.cells.length).some(isFilled)) addProblem({ error: 'extraCells' })
-    else if (isTotalRow(cells, header.columns, site)) addProblem({ error: 'totalRow' })
+    else if (isTotal) addProblem({ error: 'totalRow' })
     else if (problem) addProblem(problem)
     else table.sites.push(site)
   }

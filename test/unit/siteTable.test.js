@@ -86,3 +86,8 @@ test('a total row without coordinates is reported as a total', () => {
   const { problems } = parseSiteText('Name;Lat;Lon;kWp\nBarn;50;3;9\nSumme;;;9')
   expect(problems).toEqual([{ row: 3, error: 'totalRow' }])
 })
+
+test('an invalid row named Total that has a mounting is reported by its own cause', () => {
+  const { problems } = parseSiteText('name,lat,lon,mounting\nTotal,95,3,Open air')
+  expect(problems).toMatchObject([{ row: 2, column: 'lat', error: 'outOfRange' }])
+})
