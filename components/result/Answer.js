@@ -1,7 +1,6 @@
 import { View } from 'react-native'
 import AppText from '../AppText'
 import Caption from '../Caption'
-import Deferred from '../Deferred'
 
 /** `suffix` follows `value` in smaller type, so that "248° WSW" fits one line on a small phone. */
 export default function Answer({ label, value, suffix, detail, picture }) {
@@ -15,9 +14,7 @@ export default function Answer({ label, value, suffix, detail, picture }) {
         </AppText>
         {detail && <Caption>{detail}</Caption>}
       </View>
-      <View className='h-[92px] w-[92px]'>
-        <Deferred>{picture}</Deferred>
-      </View>
+      {picture}
     </View>
   )
 }
