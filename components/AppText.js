@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text } from 'react-native'
 
 const SIZES = {
@@ -27,7 +28,9 @@ const NUMERALS = ['figure', 'large', 'answer']
 // Like the platforms' own display sizes, these scale less than body text does.
 const NUMERAL_PROPS = { style: { fontVariant: ['tabular-nums'] }, maxFontSizeMultiplier: 1.5 }
 
-export default function AppText({ size = 'body', tone = 'ink', className = '', ...props }) {
+function AppText({ size = 'body', tone = 'ink', className = '', ...props }) {
   const sizeProps = NUMERALS.includes(size) ? NUMERAL_PROPS : null
   return <Text className={`${SIZES[size]} ${TONES[tone]} ${className}`} {...sizeProps} {...props} />
 }
+
+export default memo(AppText)

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import AppText from './AppText'
 import Icon from './Icon'
 import Spinner from './Spinner'
@@ -11,7 +12,7 @@ const KINDS = {
   disabled: { ground: 'bg-field opacity-50', tone: 'muted' },
 }
 
-export default function Button({ label, icon, kind = 'plain', busy, className = '', ...props }) {
+function Button({ label, icon, kind = 'plain', busy, className = '', ...props }) {
   const { ground, tone } = KINDS[props.disabled ? 'disabled' : kind]
   const height = kind === 'main' ? 'py-4' : 'py-2'
   return (
@@ -28,3 +29,5 @@ export default function Button({ label, icon, kind = 'plain', busy, className = 
     </Touchable>
   )
 }
+
+export default memo(Button)

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import AppText from './AppText'
 import Caption from './Caption'
@@ -5,15 +6,7 @@ import Icon from './Icon'
 import Spinner from './Spinner'
 import Touchable from './Touchable'
 
-export default function LinkRow({
-  icon,
-  label,
-  detail,
-  tone,
-  busy,
-  end = 'chevron-forward',
-  ...props
-}) {
+function LinkRow({ icon, label, detail, tone, busy, end = 'chevron-forward', ...props }) {
   return (
     <Touchable
       label={label}
@@ -32,3 +25,5 @@ export default function LinkRow({
     </Touchable>
   )
 }
+
+export default memo(LinkRow)

@@ -11,7 +11,16 @@ const FILL = { flex: 1 }
  * The frame of every screen: a header, a `pinned` part, the scrolling content and a `footer` for the
  * main action. A screen whose content is a `list` scrolls it itself.
  */
-export default function Screen({ pinned, footer, list, children, ...header }) {
+export default function Screen({
+  title,
+  subtitle,
+  start,
+  actions,
+  pinned,
+  footer,
+  list,
+  children,
+}) {
   const { noteTouch } = useApp().activity
   const { top, bottom } = useSafeAreaInsets()
   const scrollViewRef = useRef(null)
@@ -23,7 +32,7 @@ export default function Screen({ pinned, footer, list, children, ...header }) {
         onTouchStart={noteTouch}
         onTouchMove={noteTouch}
       >
-        <Header {...header} />
+        <Header title={title} subtitle={subtitle} start={start} actions={actions} />
         {pinned && <View className='gap-2 px-4 pb-2'>{pinned}</View>}
         {list ? (
           children

@@ -1,21 +1,22 @@
 import { useRef, useState } from 'react'
+import useLatestCallback from 'use-latest-callback'
 
-/** Gives `[run, busy]`. While the action is under way, a second tap does nothing. */
+/** Returns `[runAction, isBusy]`. `runAction` is stable, and ignores calls while `action` is pending. */
 export function useBusy(action) {
-  const [busy, setBusy] = useState(false)
-  const running = useRef(false)
+  const [isBusy, setIsBusy] = useState(false)
+  const isPending = useRef(false)
 
-  async function run(...args) {
-    if (running.current) return
-    running.current = true
-    setBusy(true)
+  const runAction = useLatestCallback(async () => {
+    if (isPending.current) return
+    isPending.current = true
+    setIsBusy(true)
     try {
-      await action(...args)
+      await action()
     } finally {
-      running.current = false
-      setBusy(false)
+      isPending.current = false
+      setIsBusy(false)
     }
-  }
+  })
 
-  return [run, busy]
+  return [runAction, isBusy]
 }

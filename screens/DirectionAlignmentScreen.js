@@ -52,22 +52,25 @@ function DirectionAlignmentScreen({ record }) {
       )
     }
     if (sun?.wait) return <ShadowWait {...sun} />
-    if (sun) {
-      const shadow = { seenDeg, onSeen: setSeenDeg, toleranceDeg: direction.azimuthToleranceDeg }
-      return (
-        <InstrumentCard
-          {...card}
-          minDialSize={200}
-          renderDial={(dial) => <ShadowControl {...dial} {...shadow} />}
-        />
-      )
-    }
+    const shadow = { seenDeg, onSeen: setSeenDeg, toleranceDeg: direction.azimuthToleranceDeg }
     return (
       <>
-        <InstrumentCard {...card} renderDial={(dial) => <CompassDial {...dial} />}>
-          <CompassNotes reading={reading} target={target} />
+        <InstrumentCard
+          {...card}
+          minDialSize={sun ? 200 : undefined}
+          renderDial={(dial) =>
+            sun ? <ShadowControl {...dial} {...shadow} /> : <CompassDial {...dial} />
+          }
+        >
+          {!sun && <CompassNotes reading={reading} target={target} />}
         </InstrumentCard>
-        <DirectionNotice reading={reading} earth={earth} renderMethodButton={renderMethodButton} />
+        {!sun && (
+          <DirectionNotice
+            reading={reading}
+            earth={earth}
+            renderMethodButton={renderMethodButton}
+          />
+        )}
       </>
     )
   }

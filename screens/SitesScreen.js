@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react'
+import useLatestCallback from 'use-latest-callback'
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
 import IconControl from '../components/IconControl'
@@ -6,6 +7,7 @@ import List from '../components/List'
 import Screen from '../components/Screen'
 import DeleteSitesDialog from '../components/sites/DeleteSitesDialog'
 import NoSites from '../components/sites/NoSites'
+import SelectionContext from '../components/sites/SelectionContext'
 import SelectionFooter from '../components/sites/SelectionFooter'
 import SiteRow from '../components/sites/SiteRow'
 import SitesActions from '../components/sites/SitesActions'
@@ -34,7 +36,8 @@ export default function SitesScreen({ navigation }) {
   const isSearchable = records.length >= SEARCH_FROM_SITES || query !== ''
   const sortedRecords = useMemo(() => sortSites(records, order), [records, order])
   const matches = useMemo(() => searchSites(sortedRecords, query), [sortedRecords, query])
-  const getMatchIds = () => matches.map(getSiteId)
+  const getMatchIds = useLatestCallback(() => matches.map(getSiteId))
+  const getSelectedIds = useLatestCallback(() => [...selection])
 
   const openSite = useCallback(
     (siteId) => navigation.navigate('SiteResult', { siteId }),
@@ -43,15 +46,9 @@ export default function SitesScreen({ navigation }) {
   const confirmDelete = useCallback((siteId) => setDeleting([siteId]), [])
   const renderSite = useCallback(
     ({ item }) => (
-      <SiteRow
-        record={item}
-        selected={selection?.has(item.site.id)}
-        onOpen={openSite}
-        onSelect={toggle}
-        onDelete={confirmDelete}
-      />
+      <SiteRow record={item} onOpen={openSite} onSelect={toggle} onDelete={confirmDelete} />
     ),
-    [selection, openSite, toggle, confirmDelete]
+    [openSite, toggle, confirmDelete]
   )
 
   const compareSites = (siteIds) => navigation.navigate('Compare', { siteIds })
@@ -77,32 +74,34 @@ export default function SitesScreen({ navigation }) {
     footer: (
       <SelectionFooter
         isEmpty={selection.size === 0}
-        onCompare={() => compareSites([...selection])}
-        onDelete={() => setDeleting([...selection])}
+        onCompare={() => compareSites(getSelectedIds())}
+        onDelete={() => setDeleting(getSelectedIds())}
       />
     ),
   }
 
   return (
     <Screen list {...(selecting || browsing)}>
-      <List
-        data={matches}
-        keyExtractor={getSiteId}
-        header={
-          <>
-            <UnreadableNotice />
-            {isSearchable && <SiteSearch query={query} onQuery={setQuery} order={order} />}
-          </>
-        }
-        ListEmptyComponent={
-          records.length === 0 ? (
-            <NoSites />
-          ) : (
-            <EmptyState icon='search' title={t('sites.noMatch')} text={t('sites.noMatchText')} />
-          )
-        }
-        renderItem={renderSite}
-      />
+      <SelectionContext value={selection}>
+        <List
+          data={matches}
+          keyExtractor={getSiteId}
+          header={
+            <>
+              <UnreadableNotice />
+              {isSearchable && <SiteSearch query={query} onQuery={setQuery} order={order} />}
+            </>
+          }
+          ListEmptyComponent={
+            records.length === 0 ? (
+              <NoSites />
+            ) : (
+              <EmptyState icon='search' title={t('sites.noMatch')} text={t('sites.noMatchText')} />
+            )
+          }
+          renderItem={renderSite}
+        />
+      </SelectionContext>
       {deleting && (
         <DeleteSitesDialog siteIds={deleting} onClose={() => setDeleting(null)} onDeleted={clear} />
       )}

@@ -9,7 +9,7 @@ import { useBackUp, useExportLogs, useExportSites } from '../documents/useExport
 import LinkRow from '../LinkRow'
 
 function ShareRow({ sharing: [share, busy], ...props }) {
-  return <LinkRow end='share-outline' busy={busy} onPress={() => share()} {...props} />
+  return <LinkRow end='share-outline' busy={busy} onPress={share} {...props} />
 }
 
 export default function DataActions() {

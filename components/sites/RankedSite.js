@@ -27,25 +27,26 @@ function RankedSite({ record, figure, share }) {
     <Touchable
       label={[site.name, figure ?? status, ...details].join(', ')}
       onPress={() => navigation.navigate('SiteResult', { siteId: site.id })}
-      className='gap-1.5 rounded-lg bg-card px-4 py-3'
+      className='flex-row flex-wrap justify-between gap-x-3 rounded-lg bg-card px-4 py-3'
     >
-      <View className='flex-row flex-wrap justify-between gap-x-3'>
-        <AppText size='strong' className='shrink'>
-          {site.name}
-        </AppText>
-        <AppText size='strong' tone={figure ? 'sun' : 'muted'}>
-          {figure ?? t('compare.notCounted')}
-        </AppText>
-      </View>
-      {figure && <Bar share={share} />}
-      <View className='flex-row flex-wrap justify-between gap-x-3'>
-        {details.map((detail, index) => (
-          <Caption key={index} className='shrink'>
-            {detail}
-          </Caption>
-        ))}
-        {!figure && (result ? <StaleBadge /> : <Caption>{status}</Caption>)}
-      </View>
+      <AppText size='strong' className='shrink'>
+        {site.name}
+      </AppText>
+      <AppText size='strong' tone={figure ? 'sun' : 'muted'}>
+        {figure ?? t('compare.notCounted')}
+      </AppText>
+      {figure ? (
+        <Bar share={share} className='my-1.5' />
+      ) : (
+        <View className='mt-1.5 w-full'>
+          {result ? <StaleBadge /> : <Caption>{status}</Caption>}
+        </View>
+      )}
+      {details.map((detail, index) => (
+        <Caption key={index} className='shrink'>
+          {detail}
+        </Caption>
+      ))}
     </Touchable>
   )
 }

@@ -1,41 +1,46 @@
 import { createContext, memo, use, useEffect, useRef, useState } from 'react'
 import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
+import useLatestCallback from 'use-latest-callback'
 import { useText } from '../../hooks/useText'
 import Button from '../Button'
 import CheckMark from '../CheckMark'
+import SelectionContext from './SelectionContext'
 import SiteSummary from './SiteSummary'
 
-// Swipeable is expensive to re-render, so a row's data reaches its children through this context.
-const RowContext = createContext(null)
+// Swipeable and Pressable are expensive to render, so the row's state bypasses them in contexts.
+const RecordContext = createContext(null)
+const IsSelectedContext = createContext(undefined)
+const IsSwipedContext = createContext(false)
 
-function RowContent() {
+function RowSummary() {
+  return <SiteSummary record={use(RecordContext)} />
+}
+
+function RowButton({ onPress, onLongPress, onDelete }) {
   const { t } = useText()
-  const { record, selected, isSwiped, onOpen, onSelect, onDelete } = use(RowContext)
-  const siteId = record.site.id
-  const isSelecting = selected !== undefined
-  const onPress = isSelecting ? onSelect : onOpen
+  const isSelected = use(IsSelectedContext)
   return (
     <Pressable
       testID='site-row'
       role='button'
-      aria-pressed={selected}
-      accessibilityState={{ selected }}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       accessibilityActions={[{ name: 'delete', label: t('delete') }]}
       onAccessibilityAction={onDelete}
-      onPress={() => !isSwiped && onPress(siteId)}
-      onLongPress={() => !isSwiped && onSelect(siteId)}
+      onPress={onPress}
+      onLongPress={onLongPress}
       className='flex-row items-center gap-3 rounded-lg bg-card px-4 py-3 active:bg-field'
     >
-      {isSelecting && <CheckMark checked={selected} />}
-      <SiteSummary record={record} />
+      {isSelected !== undefined && <CheckMark checked={isSelected} />}
+      <RowSummary />
     </Pressable>
   )
 }
 
-function DeleteAction() {
+function DeleteAction({ onPress }) {
   const { t } = useText()
-  const { isSwiped, onDelete } = use(RowContext)
+  const isSwiped = use(IsSwipedContext)
   return (
     <View className='w-36 pl-2'>
       {isSwiped && (
@@ -44,45 +49,58 @@ function DeleteAction() {
           icon='trash'
           className='flex-1'
           label={t('delete')}
-          onPress={onDelete}
+          onPress={onPress}
         />
       )}
     </View>
   )
 }
 
-const SwipeableRow = memo(function SwipeableRow({ ref, onSwipeChange }) {
+const SwipeableRow = memo(function SwipeableRow({ ref, onSwipeChange, ...handlers }) {
   return (
     <Swipeable
       ref={ref}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => onSwipeChange(true)}
       onSwipeableClose={() => onSwipeChange(false)}
-      renderRightActions={() => <DeleteAction />}
+      renderRightActions={() => <DeleteAction onPress={handlers.onDelete} />}
     >
-      <RowContent />
+      <RowButton {...handlers} />
     </Swipeable>
   )
 })
 
-/** `selected` is undefined unless the list is in selection mode. */
-function SiteRow({ record, selected, onOpen, onSelect, onDelete }) {
+function SiteRow({ record, onOpen, onSelect, onDelete }) {
   const siteId = record.site.id
+  const selection = use(SelectionContext)
   const swipeable = useRef(null)
   const [isSwiped, setIsSwiped] = useState(false)
 
   // Closes an open row when the list recycles it for another site.
   useEffect(() => (isSwiped ? swipeable.current.close : undefined), [siteId, isSwiped])
 
-  function handleDelete() {
+  const onPress = selection ? onSelect : onOpen
+  const handlePress = useLatestCallback(() => !isSwiped && onPress(siteId))
+  const handleLongPress = useLatestCallback(() => !isSwiped && onSelect(siteId))
+  const handleDelete = useLatestCallback(() => {
     swipeable.current.close()
     onDelete(siteId)
-  }
+  })
 
   return (
-    <RowContext value={{ record, selected, isSwiped, onOpen, onSelect, onDelete: handleDelete }}>
-      <SwipeableRow ref={swipeable} onSwipeChange={setIsSwiped} />
-    </RowContext>
+    <RecordContext value={record}>
+      <IsSelectedContext value={selection?.has(siteId)}>
+        <IsSwipedContext value={isSwiped}>
+          <SwipeableRow
+            ref={swipeable}
+            onSwipeChange={setIsSwiped}
+            onPress={handlePress}
+            onLongPress={handleLongPress}
+            onDelete={handleDelete}
+          />
+        </IsSwipedContext>
+      </IsSelectedContext>
+    </RecordContext>
   )
 }
 
