@@ -26,6 +26,8 @@ export function createI18n(locale) {
     lng: locale,
     fallbackLng: 'en',
     ns: ['common'],
+    // Unless it is explicit, every call tests whether its key is natural language.
+    keySeparator: '.',
     resources: Object.fromEntries(
       Object.entries(TEXTS).map(([code, common]) => [code, { common }])
     ),

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand'
+import { useMemoizedSelector } from '../../hooks/useMemoizedSelector'
 import { useText } from '../../hooks/useText'
 import { adviceFor } from '../../localization/instruction'
 import AppText from '../AppText'
@@ -10,11 +11,11 @@ export default function CompassNotes({ reading, target }) {
   const { t, format } = text
   const headingRef = useStore(reading, ({ measurement }) => measurement?.headingRef)
   const tiltWithin = useStore(reading, ({ tilt }) => tilt?.within)
-  const tiltLine = useStore(
-    reading,
+  const selectTiltLine = useMemoizedSelector(
     ({ tilt }) =>
       tilt && `${t('kind.tilt')} ${format.degrees(tilt.measuredDeg, 1)} · ${adviceFor(tilt, text)}`
   )
+  const tiltLine = useStore(reading, selectTiltLine)
   return (
     <>
       {headingRef === 'magnetic' && (

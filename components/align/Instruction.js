@@ -1,12 +1,14 @@
 import { View } from 'react-native'
 import { useStore } from 'zustand'
+import { useMemoizedSelector } from '../../hooks/useMemoizedSelector'
 import { useText } from '../../hooks/useText'
 import { instructionFor } from '../../localization/instruction'
 import AppText from '../AppText'
 
 export default function Instruction({ reading, aligned }) {
   const text = useText()
-  const instruction = useStore(reading, (state) => instructionFor(state, text))
+  const selectInstruction = useMemoizedSelector((state) => instructionFor(state, text))
+  const instruction = useStore(reading, selectInstruction)
   const blocked = useStore(reading, ({ obstacle }) => obstacle !== null)
   const look = blocked
     ? { size: 'title', tone: 'caution' }

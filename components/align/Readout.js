@@ -1,17 +1,14 @@
 import { memo } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
+import { useMemoizedSelector } from '../../hooks/useMemoizedSelector'
 import { useText } from '../../hooks/useText'
 import { figuresFor } from '../../localization/instruction'
 import AppText from '../AppText'
 import Caption from '../Caption'
 
-function Figure({ reading, name, otherwise = '–', tone }) {
-  const { format } = useText()
-  const text = useStore(
-    reading,
-    ({ measurement }) => measurement && figuresFor(measurement, format)[name]
-  )
+function Figure({ reading, selectFigures, name, otherwise = '–', tone }) {
+  const text = useStore(reading, (state) => selectFigures(state)?.[name])
   return (
     <AppText testID={name} size='figure' tone={tone} className='text-center'>
       {text ?? otherwise}
@@ -21,7 +18,10 @@ function Figure({ reading, name, otherwise = '–', tone }) {
 
 /** The live figures. Each follows the reading itself, and renders only when its text changes. */
 function Readout({ reading, targetText }) {
-  const { t } = useText()
+  const { t, format } = useText()
+  const selectFigures = useMemoizedSelector(
+    ({ measurement }) => measurement && figuresFor(measurement, format)
+  )
   const columns = [
     { name: 'measured', className: 'min-w-28 grow' },
     { name: 'target', className: 'min-w-28 grow', otherwise: targetText, tone: 'sun' },
@@ -32,7 +32,7 @@ function Readout({ reading, targetText }) {
       {columns.map(({ className, ...figure }) => (
         <View key={figure.name} accessible className={`items-center ${className}`}>
           <Caption>{t(`align.${figure.name}`)}</Caption>
-          <Figure reading={reading} {...figure} />
+          <Figure reading={reading} selectFigures={selectFigures} {...figure} />
         </View>
       ))}
     </View>
