@@ -1,9 +1,11 @@
 import Slider from '@react-native-community/slider'
+import useLatestCallback from 'use-latest-callback'
 import colors from './colors.json'
 
 const STYLE = { flex: 1, height: 48 }
 
 export default function DegreeSlider({ label, min, max, step = 1, value, onChange }) {
+  const handleChange = useLatestCallback(onChange)
   return (
     <Slider
       aria-label={label}
@@ -14,7 +16,7 @@ export default function DegreeSlider({ label, min, max, step = 1, value, onChang
       maximumValue={max}
       step={step}
       value={value}
-      onValueChange={onChange}
+      onValueChange={handleChange}
       tapToSeek
       thumbSize={24}
       minimumTrackTintColor={colors.go}

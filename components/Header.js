@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
+import useLatestCallback from 'use-latest-callback'
 import { useText } from '../hooks/useText'
 import AppText from './AppText'
 import Caption from './Caption'
 import IconControl from './IconControl'
 
-/** `start` replaces the back button. */
-export default function Header({ title, subtitle, start, actions }) {
+function BackButton() {
   const navigation = useNavigation()
   const { t } = useText()
+  const goBack = useLatestCallback(() => navigation.goBack())
+  return <IconControl icon='chevron-back' label={t('back')} onPress={goBack} />
+}
+
+/** `start` replaces the back button. */
+export default function Header({ title, subtitle, start, actions }) {
   return (
     <View className='min-h-14 flex-row items-center px-1'>
-      {start ?? (
-        <IconControl icon='chevron-back' label={t('back')} onPress={() => navigation.goBack()} />
-      )}
+      {start ?? <BackButton />}
       <View className='flex-1 pr-3'>
         {title && (
           <AppText size='title' role='heading' aria-level={1} numberOfLines={1}>

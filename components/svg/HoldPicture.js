@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { Circle, G, Path, Rect } from 'react-native-svg'
 import colors from '../colors.json'
 import Deferred from '../Deferred'
@@ -62,9 +63,10 @@ const PICTURES = {
 
 /** How the phone is held for one method of measuring. */
 export default function HoldPicture({ method }) {
+  const picture = useDeferredValue(PICTURES[method])
   return (
     <Drawing width={90} height={60} viewBox='0 0 96 64'>
-      <Deferred>{PICTURES[method]}</Deferred>
+      <Deferred>{picture}</Deferred>
     </Drawing>
   )
 }
