@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { createI18n } from '../../localization/i18n'
 import { buildStorageEntries } from './seedStorage'
 
 const TOUCH_MOVE_COUNT = 12
+const TAP_DURATION_MS = 80
 
 function presetBrowser({ entries, controls }) {
   window.simulatedPhone = controls
@@ -113,6 +115,14 @@ export class AppDriver {
       type,
       touchPoints: point ? [point] : [],
     })
+  }
+
+  /** A finger's tap. It ends after TAP_DURATION_MS, even if the page is still handling its start. */
+  tapPoint(point) {
+    return Promise.all([
+      this.dispatchTouch('touchStart', point),
+      sleep(TAP_DURATION_MS).then(() => this.dispatchTouch('touchEnd')),
+    ])
   }
 
   /** Raw touch events are not auto-waited, and must not arrive before deferred content is painted. */
