@@ -26,11 +26,9 @@ function ChartLegend() {
     color: colorOfPercent(percent),
   }))
   return (
-    <View className='min-h-5 flex-row flex-wrap justify-center gap-x-2'>
-      <Deferred>
-        <Legend items={markers} />
-        <Legend items={rings} />
-      </Deferred>
+    <View className='flex-row flex-wrap justify-center gap-x-2'>
+      <Legend items={markers} />
+      <Legend items={rings} />
     </View>
   )
 }
