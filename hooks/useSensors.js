@@ -3,6 +3,7 @@ import { useEffect, useId, useRef, useState, useSyncExternalStore } from 'react'
 import { createStore } from 'zustand/vanilla'
 import { watchSensors } from '../store/sensors'
 import { useApp } from './useApp'
+import { useIsPreloaded } from './useIsPreloaded'
 
 /** Whether this screen is the one in front of the user. */
 export function useIsLive() {
@@ -19,13 +20,15 @@ export function useSensors({ compass = false, requestLocation = false, siteId })
   const { services, activity } = useApp()
   const [store] = useState(() => createStore(() => ({})))
   const isLive = useIsLive()
+  const isPreloaded = useIsPreloaded()
   const wakeLockTag = useId()
   const locationPermission = useRef(false)
 
   // Requested once per mount: Android's prompt backgrounds the app, which restarts the sensors.
   useEffect(() => {
-    if (requestLocation) locationPermission.current = services.location.requestPermission()
-  }, [services, requestLocation])
+    if (isPreloaded || !requestLocation) return
+    locationPermission.current = services.location.requestPermission()
+  }, [services, isPreloaded, requestLocation])
 
   useEffect(() => {
     if (!isLive) return

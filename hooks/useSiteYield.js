@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
-import { isFresh } from '../solar/result'
 import { getSiteYield } from '../solar/siteYield'
 import { climateKey } from '../store/format'
 import { useApp } from './useApp'
@@ -19,14 +18,4 @@ export function useSiteYield({ site, result }, isEnabled = true) {
   }, [climates, site, key, isStored, climate])
 
   return useMemo(() => getSiteYield({ site, result }, climate), [site, result, climate])
-}
-
-/** Once a fresh result is on screen, fetches its climate in the background. */
-export function useClimateFetch({ site, result }) {
-  const { climates, results } = useApp()
-  const calculating = useStore(results, (statuses) => statuses[site.id]?.busy)
-  const resultId = isFresh(result) && !calculating ? result.id : null
-  useEffect(() => {
-    if (resultId) climates.prepare(site.id)
-  }, [climates, site.id, resultId])
 }

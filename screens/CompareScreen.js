@@ -10,12 +10,14 @@ import DeferredList from '../components/DeferredList'
 import Notice from '../components/Notice'
 import Screen from '../components/Screen'
 import RankedSite from '../components/sites/RankedSite'
+import { useScreenLink } from '../hooks/useScreenLink'
 import { useRecordsById } from '../hooks/useStored'
 import { useText } from '../hooks/useText'
 import { MEASURES, rankSites } from '../solar/ranking'
 
-export default function CompareScreen({ navigation, route }) {
+export default function CompareScreen({ route }) {
   const { t, format } = useText()
+  const batchLink = useScreenLink('CalculateAll')
   const { siteIds } = route.params
   const recordsById = useRecordsById()
   const [measure, setMeasure] = useState('perKwp')
@@ -56,12 +58,7 @@ export default function CompareScreen({ navigation, route }) {
               <Notice
                 kind='caution'
                 text={t('compare.uncounted', { count: uncounted.length })}
-                action={
-                  <Button
-                    label={t('batch.title')}
-                    onPress={() => navigation.navigate('CalculateAll')}
-                  />
-                }
+                action={<Button label={t('batch.title')} {...batchLink} />}
               />
             )}
             {ranked.length > 0 && (

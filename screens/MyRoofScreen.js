@@ -11,9 +11,10 @@ import Screen from '../components/Screen'
 import StaleBadge from '../components/StaleBadge'
 import withRecord from '../components/withRecord'
 import { useApp } from '../hooks/useApp'
+import { useClimateFetch } from '../hooks/useClimateFetch'
 import { useDraft } from '../hooks/useDraft'
 import { useSetTarget } from '../hooks/useSetTarget'
-import { useClimateFetch, useSiteYield } from '../hooks/useSiteYield'
+import { useSiteYield } from '../hooks/useSiteYield'
 import { useText } from '../hooks/useText'
 import { samePlane } from '../solar/angles'
 import { isFresh } from '../solar/result'
@@ -26,7 +27,7 @@ function MyRoofScreen({ record }) {
   const { site, result } = record
   const setTarget = useSetTarget(site.id)
   const siteYield = useSiteYield(record)
-  useClimateFetch(record)
+  useClimateFetch(site.id)
 
   const saveRoof = useCallback((plane) => sites.setRoof(site.id, plane), [sites, site.id])
   const [draft, changeRoof] = useDraft(record.plan.roof, saveRoof)
@@ -60,25 +61,25 @@ function MyRoofScreen({ record }) {
       {siteYield && (
         <YieldChart siteYield={siteYield} roof={roof} dragStore={dragStore} onChange={changeRoof} />
       )}
-      <SliderField
-        label={t('roof.tilt')}
-        note={t('roof.pitchNote')}
-        format={format}
-        limits={{ min: 0, max: 90 }}
-        value={roof.tiltDeg}
-        parse={parseTilt}
-        onChange={(tiltDeg) => changeRoof({ ...roof, tiltDeg })}
-      />
-      <SliderField
-        label={t('roof.direction')}
-        note={format.pointName(roof.azimuthDeg)}
-        format={format}
-        limits={{ min: 0, max: 359 }}
-        value={roof.azimuthDeg}
-        parse={(text) => parseBearing(text, format.points())}
-        onChange={(azimuthDeg) => changeRoof({ ...roof, azimuthDeg })}
-      />
       <Deferred>
+        <SliderField
+          label={t('roof.tilt')}
+          note={t('roof.pitchNote')}
+          format={format}
+          limits={{ min: 0, max: 90 }}
+          value={roof.tiltDeg}
+          parse={parseTilt}
+          onChange={(tiltDeg) => changeRoof({ ...roof, tiltDeg })}
+        />
+        <SliderField
+          label={t('roof.direction')}
+          note={format.pointName(roof.azimuthDeg)}
+          format={format}
+          limits={{ min: 0, max: 359 }}
+          value={roof.azimuthDeg}
+          parse={(text) => parseBearing(text, format.points())}
+          onChange={(azimuthDeg) => changeRoof({ ...roof, azimuthDeg })}
+        />
         <RoofDetails
           record={record}
           siteYield={siteYield}

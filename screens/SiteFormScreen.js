@@ -10,6 +10,7 @@ import MountingChoice from '../components/sites/MountingChoice'
 import { useApp } from '../hooks/useApp'
 import { useAttempt } from '../hooks/useAttempt'
 import { useBusy } from '../hooks/useBusy'
+import { useIsPreloaded } from '../hooks/useIsPreloaded'
 import { useSiteForm } from '../hooks/useSiteForm'
 import { useText } from '../hooks/useText'
 import { isFresh } from '../solar/result'
@@ -20,6 +21,8 @@ export default function SiteFormScreen({ navigation, route }) {
   const { t } = useText()
   const attempt = useAttempt()
   const editedId = route.params?.siteId
+  const isPreloaded = useIsPreloaded()
+  const shouldFocusName = !editedId && !isPreloaded
   const form = useSiteForm(sites.get(editedId)?.site ?? siteDefaults(settings.getState()))
 
   async function saveSite(fields) {
@@ -41,7 +44,13 @@ export default function SiteFormScreen({ navigation, route }) {
       title={t(editedId ? 'form.editTitle' : 'sites.add')}
       footer={<Button kind='main' label={t('form.save')} busy={saving} onPress={save} />}
     >
-      <FormControl label={t('form.name')} autoFocus={!editedId} {...form.getFieldProps('name')} />
+      {/* autoFocus applies only on mount, so the key remounts the field. */}
+      <FormControl
+        key={shouldFocusName}
+        label={t('form.name')}
+        autoFocus={shouldFocusName}
+        {...form.getFieldProps('name')}
+      />
       <LocateButton gps={form.gps} onPress={form.requestPosition} />
       <FormControl
         as={CoordinateField}

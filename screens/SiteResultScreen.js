@@ -14,29 +14,30 @@ import TargetNotice from '../components/TargetNotice'
 import withRecord from '../components/withRecord'
 import Wrap from '../components/Wrap'
 import { useApp } from '../hooks/useApp'
-import { useClimateFetch } from '../hooks/useSiteYield'
+import { useClimateFetch } from '../hooks/useClimateFetch'
+import { useScreenLink } from '../hooks/useScreenLink'
 import { useText } from '../hooks/useText'
 import { isFresh, NEARLY_FLAT_DEG } from '../solar/result'
 import { bestOf, SAME_PLACE_KM, targetOf } from '../solar/target'
 
-function SiteResultScreen({ navigation, record }) {
+function SiteResultScreen({ record }) {
   const { results } = useApp()
   const { t, format } = useText()
   const { site, result } = record
   const { busy, failure } = useStore(results, (statuses) => statuses[site.id]) ?? {}
   const hasBest = bestOf(record) !== null
   const noTarget = targetOf(record) === null
-  const open = (screen) => () => navigation.navigate(screen, { siteId: site.id })
+  const editLink = useScreenLink('SiteForm', { siteId: site.id })
+  const tiltLink = useScreenLink('TiltAlignment', { siteId: site.id })
+  const directionLink = useScreenLink('DirectionAlignment', { siteId: site.id })
   const header = { title: site.name, subtitle: format.place(site) }
-  useClimateFetch(record)
+  useClimateFetch(site.id)
 
   if (busy && !result && noTarget) {
     return (
       <Screen
         {...header}
-        footer={
-          <Button icon='create-outline' label={t('result.edit')} onPress={open('SiteForm')} />
-        }
+        footer={<Button icon='create-outline' label={t('result.edit')} {...editLink} />}
       >
         <EmptyState picture={<Spinner size='large' />} title={t('result.fetching')} />
       </Screen>
@@ -48,17 +49,12 @@ function SiteResultScreen({ navigation, record }) {
       {...header}
       footer={
         <Wrap>
-          <Button
-            kind='main'
-            label={t('result.alignTilt')}
-            disabled={noTarget}
-            onPress={open('TiltAlignment')}
-          />
+          <Button kind='main' label={t('result.alignTilt')} disabled={noTarget} {...tiltLink} />
           <Button
             kind='main'
             label={t('result.alignDirection')}
             disabled={noTarget}
-            onPress={open('DirectionAlignment')}
+            {...directionLink}
           />
         </Wrap>
       }
@@ -82,7 +78,7 @@ function SiteResultScreen({ navigation, record }) {
             disabled={busy}
             onPress={() => results.calculate(site.id)}
           />
-          <Button icon='create-outline' label={t('result.edit')} onPress={open('SiteForm')} />
+          <Button icon='create-outline' label={t('result.edit')} {...editLink} />
         </Wrap>
         <SiteLinks record={record} />
       </Deferred>

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState } from 'react'
-import useLatestCallback from 'use-latest-callback'
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
 import IconControl from '../components/IconControl'
@@ -25,7 +24,7 @@ const SEARCH_FROM_SITES = 7
 
 const getSiteId = ({ site }) => site.id
 
-export default function SitesScreen({ navigation }) {
+export default function SitesScreen() {
   const { t } = useText()
   const records = useRecords()
   const order = useSetting('siteOrder')
@@ -36,48 +35,25 @@ export default function SitesScreen({ navigation }) {
   const isSearchable = records.length >= SEARCH_FROM_SITES || query !== ''
   const sortedRecords = useMemo(() => sortSites(records, order), [records, order])
   const matches = useMemo(() => searchSites(sortedRecords, query), [sortedRecords, query])
-  const getMatchIds = useLatestCallback(() => matches.map(getSiteId))
-  const getSelectedIds = useLatestCallback(() => [...selection])
+  const matchIds = useMemo(() => matches.map(getSiteId), [matches])
 
-  const openSite = useCallback(
-    (siteId) => navigation.navigate('SiteResult', { siteId }),
-    [navigation]
-  )
   const confirmDelete = useCallback((siteId) => setDeleting([siteId]), [])
   const renderSite = useCallback(
-    ({ item }) => (
-      <SiteRow record={item} onOpen={openSite} onSelect={toggle} onDelete={confirmDelete} />
-    ),
-    [openSite, toggle, confirmDelete]
+    ({ item }) => <SiteRow record={item} onSelect={toggle} onDelete={confirmDelete} />,
+    [toggle, confirmDelete]
   )
-
-  const compareSites = (siteIds) => navigation.navigate('Compare', { siteIds })
 
   const browsing = {
     start: <Wordmark />,
     actions: <SitesActions siteCount={records.length} onStartSelection={() => select([])} />,
-    footer: records.length > 0 && (
-      <SitesFooter
-        siteCount={records.length}
-        canCompare={matches.length > 0}
-        onCompare={() => compareSites(getMatchIds())}
-      />
-    ),
+    footer: records.length > 0 && <SitesFooter siteCount={records.length} matchIds={matchIds} />,
   }
 
   const selecting = selection && {
     title: t('sites.selected', { count: selection.size }),
     start: <IconControl icon='close' label={t('cancel')} onPress={clear} />,
-    actions: (
-      <Button kind='quiet' label={t('sites.selectAll')} onPress={() => select(getMatchIds())} />
-    ),
-    footer: (
-      <SelectionFooter
-        isEmpty={selection.size === 0}
-        onCompare={() => compareSites(getSelectedIds())}
-        onDelete={() => setDeleting(getSelectedIds())}
-      />
-    ),
+    actions: <Button kind='quiet' label={t('sites.selectAll')} onPress={() => select(matchIds)} />,
+    footer: <SelectionFooter siteIds={[...selection]} onDelete={setDeleting} />,
   }
 
   return (

@@ -4,6 +4,7 @@ import { useApp } from '../../hooks/useApp'
 import { useAttempt } from '../../hooks/useAttempt'
 import { useBusy } from '../../hooks/useBusy'
 import { useRows } from '../../hooks/useRows'
+import { useScreenLink } from '../../hooks/useScreenLink'
 import { useText } from '../../hooks/useText'
 import { MAX_NAME_LENGTH } from '../../utils/limits'
 import { useSiteReport } from '../documents/useSiteReport'
@@ -19,7 +20,8 @@ export default function SiteLinks({ record }) {
   const { summary } = useRows(record)
   const [shareReport, reporting] = useSiteReport(record)
   const [deleting, setDeleting] = useState(false)
-  const open = (screen) => () => navigation.navigate(screen, { siteId: site.id })
+  const roofLink = useScreenLink('MyRoof', { siteId: site.id })
+  const historyLink = useScreenLink('History', { siteId: site.id })
 
   const [duplicate] = useBusy(() => {
     const suffix = ` ${t('sites.copySuffix')}`
@@ -38,14 +40,9 @@ export default function SiteLinks({ record }) {
         icon='home-outline'
         label={t('roof.title')}
         detail={plan.roof ? format.plane(plan.roof) : t('roof.teaser')}
-        onPress={open('MyRoof')}
+        {...roofLink}
       />
-      <LinkRow
-        icon='list-outline'
-        label={t('history.title')}
-        detail={summary}
-        onPress={open('History')}
-      />
+      <LinkRow icon='list-outline' label={t('history.title')} detail={summary} {...historyLink} />
       {result && (
         <LinkRow
           icon='document-text-outline'

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
+import { useScreenLink } from '../../hooks/useScreenLink'
 import { useText } from '../../hooks/useText'
 import Fold from '../Fold'
 import LinkRow from '../LinkRow'
@@ -10,9 +10,9 @@ import Seasons from './Seasons'
 
 /** Everything beneath the controls. `siteYield` is null while there is no climate. */
 function RoofDetails({ record, siteYield, roof, onChange }) {
-  const navigation = useNavigation()
   const { t, format } = useText()
   const { id: siteId, latitude } = record.site
+  const measureLink = useScreenLink('MeasureRoof', { siteId })
   const { azimuthDeg } = roof
   const tiltDeg = siteYield?.bestTiltFor(azimuthDeg)
   return (
@@ -25,11 +25,7 @@ function RoofDetails({ record, siteYield, roof, onChange }) {
           onPress={() => onChange({ tiltDeg, azimuthDeg })}
         />
       )}
-      <LinkRow
-        icon='phone-portrait-outline'
-        label={t('measure.title')}
-        onPress={() => navigation.navigate('MeasureRoof', { siteId })}
-      />
+      <LinkRow icon='phone-portrait-outline' label={t('measure.title')} {...measureLink} />
       <TargetNotice record={record} />
       {siteYield && <MonthsCard siteYield={siteYield} roof={roof} />}
       {siteYield && (

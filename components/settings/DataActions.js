@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { useApp } from '../../hooks/useApp'
 import { useAttempt } from '../../hooks/useAttempt'
+import { useScreenLink } from '../../hooks/useScreenLink'
 import { useText } from '../../hooks/useText'
 import ConfirmDialog from '../ConfirmDialog'
 import { useBackUp, useExportLogs, useExportSites } from '../documents/useExports'
@@ -16,6 +17,7 @@ export default function DataActions() {
   const navigation = useNavigation()
   const { upkeep } = useApp()
   const { t } = useText()
+  const restoreLink = useScreenLink('Restore')
   const attempt = useAttempt()
   const [asking, setAsking] = useState(false)
 
@@ -33,11 +35,7 @@ export default function DataActions() {
         detail={t('data.backUpDetail')}
         sharing={useBackUp()}
       />
-      <LinkRow
-        icon='arrow-undo-outline'
-        label={t('restore.title')}
-        onPress={() => navigation.navigate('Restore')}
-      />
+      <LinkRow icon='arrow-undo-outline' label={t('restore.title')} {...restoreLink} />
       <LinkRow
         icon='trash-outline'
         tone='dangerPale'

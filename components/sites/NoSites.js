@@ -1,16 +1,17 @@
-import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useApp } from '../../hooks/useApp'
+import { useScreenLink } from '../../hooks/useScreenLink'
 import { useText } from '../../hooks/useText'
 import Button from '../Button'
 import EmptyState from '../EmptyState'
 import Emblem from '../svg/Emblem'
 
 export default function NoSites() {
-  const navigation = useNavigation()
   const { sites, upkeep } = useApp()
   const { t } = useText()
+  const addLink = useScreenLink('SiteForm')
+  const importLink = useScreenLink('Import')
   const failed = useStore(sites, ({ status }) => status === 'failed')
 
   return failed ? (
@@ -24,17 +25,8 @@ export default function NoSites() {
         title={t('sites.empty')}
         text={t('sites.emptyText')}
       />
-      <Button
-        kind='main'
-        icon='add'
-        label={t('sites.add')}
-        onPress={() => navigation.navigate('SiteForm')}
-      />
-      <Button
-        kind='quiet'
-        label={t('import.title')}
-        onPress={() => navigation.navigate('Import')}
-      />
+      <Button kind='main' icon='add' label={t('sites.add')} {...addLink} />
+      <Button kind='quiet' label={t('import.title')} {...importLink} />
     </View>
   )
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { View } from 'react-native'
+import { useScreenLink } from '../../hooks/useScreenLink'
 import { useSiteYield } from '../../hooks/useSiteYield'
 import { useText } from '../../hooks/useText'
 import { planeOf } from '../../solar/result'
@@ -12,9 +12,9 @@ import Touchable from '../Touchable'
 
 /** One site of a comparison. With no `figure` it is one that is not counted. */
 function RankedSite({ record, figure, share }) {
-  const navigation = useNavigation()
   const { t, format } = useText()
   const { site, result, plan } = record
+  const link = useScreenLink('SiteResult', { siteId: site.id })
   const siteYield = useSiteYield(record, Boolean(figure && plan.roof))
 
   const percent =
@@ -26,7 +26,7 @@ function RankedSite({ record, figure, share }) {
   return (
     <Touchable
       label={[site.name, figure ?? status, ...details].join(', ')}
-      onPress={() => navigation.navigate('SiteResult', { siteId: site.id })}
+      {...link}
       className='flex-row flex-wrap justify-between gap-x-3 rounded-lg bg-card px-4 py-3'
     >
       <AppText size='strong' className='shrink'>

@@ -2,6 +2,7 @@ import { createContext, memo, use, useEffect, useRef, useState } from 'react'
 import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import useLatestCallback from 'use-latest-callback'
+import { useScreenLink } from '../../hooks/useScreenLink'
 import { useText } from '../../hooks/useText'
 import Button from '../Button'
 import CheckMark from '../CheckMark'
@@ -17,7 +18,7 @@ function RowSummary() {
   return <SiteSummary record={use(RecordContext)} />
 }
 
-function RowButton({ onPress, onLongPress, onDelete }) {
+function RowButton({ onPressIn, onPress, onLongPress, onDelete }) {
   const { t } = useText()
   const isSelected = use(IsSelectedContext)
   return (
@@ -28,6 +29,8 @@ function RowButton({ onPress, onLongPress, onDelete }) {
       accessibilityState={{ selected: isSelected }}
       accessibilityActions={[{ name: 'delete', label: t('delete') }]}
       onAccessibilityAction={onDelete}
+      delayPressIn={0}
+      onPressIn={onPressIn}
       onPress={onPress}
       onLongPress={onLongPress}
       className='flex-row items-center gap-3 rounded-lg bg-card px-4 py-3 active:bg-field'
@@ -70,7 +73,7 @@ const SwipeableRow = memo(function SwipeableRow({ ref, onSwipeChange, ...handler
   )
 })
 
-function SiteRow({ record, onOpen, onSelect, onDelete }) {
+function SiteRow({ record, onSelect, onDelete }) {
   const siteId = record.site.id
   const selection = use(SelectionContext)
   const swipeable = useRef(null)
@@ -79,7 +82,9 @@ function SiteRow({ record, onOpen, onSelect, onDelete }) {
   // Closes an open row when the list recycles it for another site.
   useEffect(() => (isSwiped ? swipeable.current.close : undefined), [siteId, isSwiped])
 
-  const onPress = selection ? onSelect : onOpen
+  const link = useScreenLink('SiteResult', { siteId })
+  const onPress = selection ? onSelect : link.onPress
+  const handlePressIn = useLatestCallback(() => !isSwiped && !selection && link.onPressIn())
   const handlePress = useLatestCallback(() => !isSwiped && onPress(siteId))
   const handleLongPress = useLatestCallback(() => !isSwiped && onSelect(siteId))
   const handleDelete = useLatestCallback(() => {
@@ -94,6 +99,7 @@ function SiteRow({ record, onOpen, onSelect, onDelete }) {
           <SwipeableRow
             ref={swipeable}
             onSwipeChange={setIsSwiped}
+            onPressIn={handlePressIn}
             onPress={handlePress}
             onLongPress={handleLongPress}
             onDelete={handleDelete}

@@ -1,18 +1,15 @@
-import { useNavigation } from '@react-navigation/native'
+import { useScreenLink } from '../../hooks/useScreenLink'
 import { useText } from '../../hooks/useText'
 import IconControl from '../IconControl'
 
 export default function SitesActions({ siteCount, onStartSelection }) {
-  const navigation = useNavigation()
   const { t } = useText()
+  const importLink = useScreenLink('Import')
+  const settingsLink = useScreenLink('Settings')
   return (
     <>
       {siteCount > 0 && (
-        <IconControl
-          icon='download-outline'
-          label={t('import.title')}
-          onPress={() => navigation.navigate('Import')}
-        />
+        <IconControl icon='download-outline' label={t('import.title')} {...importLink} />
       )}
       {siteCount > 1 && (
         <IconControl
@@ -21,11 +18,7 @@ export default function SitesActions({ siteCount, onStartSelection }) {
           onPress={onStartSelection}
         />
       )}
-      <IconControl
-        icon='settings-outline'
-        label={t('settings.title')}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <IconControl icon='settings-outline' label={t('settings.title')} {...settingsLink} />
     </>
   )
 }

@@ -75,3 +75,12 @@ test('a duplicate keeps the result', async ({ app }) => {
   await expect(app.getControl(`${PARIS.name} (copy)`, 'heading')).toBeVisible()
   await expect(app.getText('180° S')).toBeVisible()
 })
+
+test('a result that arrives behind another screen starts its climate download', async ({ app }) => {
+  await app.launch({ controls: { latencyMs: 1000 } })
+  await app.addSite(PARIS)
+  await app.tapControl(app.translate('result.edit'))
+  await expect
+    .poll(() => app.getPhoneOutput('requests'))
+    .toContainEqual(expect.objectContaining({ endpoint: 'tmy' }))
+})

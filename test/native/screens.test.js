@@ -1,5 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import App from '../../App'
+import { fireEvent, screen } from '@testing-library/react-native'
 import * as InstrumentCardModule from '../../components/align/InstrumentCard'
 import * as FieldModule from '../../components/Field'
 import * as ResultFiguresModule from '../../components/result/ResultFigures'
@@ -7,32 +6,14 @@ import * as ScreenModule from '../../components/Screen'
 import { isSiteKey, ownerOf } from '../../store/format'
 import { PARIS } from '../support/fixtures'
 import { createMemoryStorage } from '../support/memoryStorage'
+import { advanceTime, renderApp } from '../support/renderApp'
 import { buildStorageEntries } from '../support/seedStorage'
-import { createTestServices } from '../support/testServices'
 
 let entries
 
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs))
-
-async function renderScreen(name, storage = createMemoryStorage(entries)) {
-  const { phone, services } = createTestServices({
-    storage,
-    controls: { tiltDeg: 12, headingDeg: 250 },
-  })
+function renderScreen(name, storage = createMemoryStorage(entries)) {
   const siteId = ownerOf(Object.keys(entries).find(isSiteKey))
-  render(
-    <App
-      services={services}
-      initialState={{ routes: [{ name, params: { siteId, siteIds: [siteId] } }] }}
-    />
-  )
-  await advanceTime(0)
-  await advanceTime(0)
-  for (const square of screen.queryAllByTestId('square')) {
-    fireEvent(square, 'layout', { nativeEvent: { layout: { width: 300, height: 300 } } })
-  }
-  await advanceTime(1000)
-  return phone
+  return renderApp({ name, params: { siteId, siteIds: [siteId] } }, { storage })
 }
 
 beforeAll(async () => {
