@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright'
 import { expect, test } from '../support/browserTest'
+import { PARIS } from '../support/fixtures'
 import { SCREEN_STATE_NAMES, showScreenState } from '../support/screenStates'
 
 const INSTRUMENT_STATES = SCREEN_STATE_NAMES.filter((name) => /^(tilt|direction)-/.test(name))
@@ -68,6 +69,22 @@ test('the dial follows the heading with reduced motion', async ({ app, page }) =
   await page.emulateMedia({ reducedMotion: 'reduce' })
   await showScreenState(app, 'direction-point')
   await expect(app.getByTestId('compass-card')).toHaveAttribute('style', /rotate\(-165deg\)/)
+})
+
+test('a toast does not fade in with reduced motion', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+  await app.launch({ sites: [PARIS] })
+  await app.openSite(PARIS.name)
+  const toast = page.getByTestId('toastAnimatedContainer')
+  await toast.evaluate((element) => {
+    window.opacities = []
+    const observer = new MutationObserver(() => window.opacities.push(element.style.opacity))
+    observer.observe(element, { attributeFilter: ['style'] })
+  })
+  await app.tapControl(app.translate('sites.duplicate'))
+  await expect(toast).toHaveCSS('opacity', '1')
+  const opacities = await page.evaluate(() => window.opacities)
+  expect(opacities.filter((opacity) => opacity > 0 && opacity < 1)).toEqual([])
 })
 
 test.describe('in German with text at 200%', () => {
