@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import { Failure } from '../utils/failure'
 import { MAX_SITES } from '../utils/limits'
-import { climateKey, isSiteKey, logsKey, ownerOf, siteKey, SiteRecord } from './format'
+import { climateKey, isSiteKey, ownerOf, siteKey, SiteRecord } from './format'
 import { createLogCounts } from './logCounts'
 import { createRecords, newTarget, withPlan, withStatus } from './siteRecord'
 import { readClimate } from './storedClimate'
@@ -30,19 +30,20 @@ export function createSites({ services, vault, queue, settings }) {
       })
     )
 
-  /** True for the logs and climates of a deleted site, and for a climate of old coordinates. */
-  function isOrphanKey(key) {
-    const siteId = ownerOf(key)
-    if (!siteId) return false
-    const record = get(siteId)
-    if (!record) return !vault.has(siteKey(siteId))
-    return key.includes(':climate:') && key !== climateKey(record.site)
-  }
+  /** Logs and climates whose site is gone, or has moved on. */
+  const leftovers = () =>
+    vault.keys().filter((key) => {
+      const siteId = ownerOf(key)
+      if (!siteId) return false
+      const record = get(siteId)
+      if (!record) return !vault.has(siteKey(siteId))
+      return key.includes(':climate:') && key !== climateKey(record.site)
+    })
 
-  const sweep = (keys = vault.keys()) => vault.remove(keys.filter(isOrphanKey))
+  const sweep = () => vault.remove(leftovers())
 
   // What a failed sweep leaves can no longer be reached, and the next start sweeps again.
-  const trySweep = (keys) => sweep(keys).catch(() => {})
+  const trySweep = () => sweep().catch(() => {})
 
   /** `alongside` reads whatever else must be in place before the sites are shown. */
   async function load(alongside) {
@@ -162,9 +163,6 @@ export function createSites({ services, vault, queue, settings }) {
     /** The sites' own keys go first, so an interrupted delete leaves nothing that can be seen. */
     remove: (siteIds) =>
       inBulk(async () => {
-        const dataKeys = siteIds
-          .filter(get)
-          .flatMap((siteId) => [logsKey(siteId), climateKey(get(siteId).site)])
         await vault.remove(siteIds.map(siteKey))
         const records = new Map(store.getState().records)
         for (const siteId of siteIds) {
@@ -172,7 +170,7 @@ export function createSites({ services, vault, queue, settings }) {
           logCounts.setCount(siteId, 0)
         }
         store.setState({ records })
-        await trySweep(dataKeys.filter(vault.has))
+        await trySweep()
       }),
   }
 }
