@@ -1,19 +1,16 @@
 import { expect, test } from '../support/browserTest'
 import { generateSites, PARIS } from '../support/fixtures'
 
-// Playwright's own tap is shorter than a frame, and so preloads nothing.
-const tapWithFinger = async (app, locator) => app.tapPoint(await app.getCenter(locator))
-
 test('a preloaded site form focuses its name field', async ({ app }) => {
   await app.launch()
-  await tapWithFinger(app, app.getControl('Add site'))
+  await app.tapWithFinger(app.getControl('Add site'))
   await expect(app.getControl('Name', 'textbox')).toBeFocused()
 })
 
 test('a preloaded instrument draws its dial', async ({ app }) => {
   await app.launch({ sites: [PARIS] })
   await app.openSite(PARIS.name)
-  await tapWithFinger(app, app.getControl('Align tilt'))
+  await app.tapWithFinger(app.getControl('Align tilt'))
   await expect(app.getByTestId('dial')).toBeVisible()
 })
 
@@ -21,7 +18,7 @@ test('a preloaded chart follows a drag', async ({ app }) => {
   await app.launch({ sites: [PARIS], withClimates: true })
   await app.openSite(PARIS.name)
   await app.getControl('My roof').scrollIntoViewIfNeeded()
-  await tapWithFinger(app, app.getControl('My roof'))
+  await app.tapWithFinger(app.getControl('My roof'))
   const center = await app.getCenter(app.getControl(/^Yield by tilt/, 'img'))
   await app.dragFinger(center, { x: -110, y: 0 })
   await expect(app.getControl('Direction (°)', 'textbox')).toHaveValue('270')
@@ -30,6 +27,6 @@ test('a preloaded chart follows a drag', async ({ app }) => {
 test('a scroll that starts on a row does not block the next tap', async ({ app }) => {
   await app.launch({ sites: generateSites(20) })
   await app.dragFinger(await app.getCenter(app.getByTestId('site-row').nth(2)), { x: 0, y: -100 })
-  await tapWithFinger(app, app.getControl('Select sites'))
+  await app.tapWithFinger(app.getControl('Select sites'))
   await expect(app.getText('0 selected')).toBeVisible()
 })

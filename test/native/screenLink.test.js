@@ -39,6 +39,7 @@ beforeEach(() => pvgis.get.mockClear())
 test('press-in mounts the next screen without showing it', async () => {
   await renderSites()
   await startPress(PARIS.name)
+  expect(queryMountedText('Optimal tilt')).not.toBeNull()
   expect(queryMountedText('Optimal tilt')).not.toBeVisible()
 })
 

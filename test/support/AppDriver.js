@@ -125,6 +125,11 @@ export class AppDriver {
     ])
   }
 
+  /** Playwright's own tap is shorter than a frame, and so preloads nothing. */
+  async tapWithFinger(locator) {
+    await this.tapPoint(await this.getCenter(locator))
+  }
+
   /** Raw touch events are not auto-waited, and must not arrive before deferred content is painted. */
   waitForIdleFrame() {
     return this.page.evaluate(async () => {
